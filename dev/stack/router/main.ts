@@ -1,0 +1,7 @@
+// Entry point of the router's process, which `startRouter` spawns.
+import { startHttpService } from '../service';
+import { createRouterApp } from './app';
+
+const [tileDirectory, port, actorCount] = process.argv.slice(2);
+
+void startHttpService(createRouterApp(tileDirectory, Number(actorCount)), Number(port));
