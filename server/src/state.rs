@@ -3,8 +3,11 @@
 use std::sync::Arc;
 
 use sqlx::PgPool;
+use tokio_util::sync::CancellationToken;
 
 use crate::config::Config;
+use crate::events::EventBus;
+use crate::http::{RateLimiter, build_http_client};
 use crate::places::PlaceStore;
 use crate::restrictions::RestrictionStore;
 use crate::routing::{RouteStore, RouterClient};
@@ -17,6 +20,10 @@ pub struct AppContext {
     pub pool: PgPool,
     /// Client for all outbound requests. Each request sets its own timeout.
     pub http_client: reqwest::Client,
+    /// Cancelled when the process starts to shut down.
+    pub shutdown: CancellationToken,
+    pub rate_limiter: RateLimiter,
+    pub events: EventBus,
     pub router: RouterClient,
     pub routes: RouteStore,
     pub restrictions: RestrictionStore,
@@ -26,8 +33,11 @@ pub struct AppContext {
 
 impl AppContext {
     pub fn new(config: Config, pool: PgPool) -> anyhow::Result<Self> {
-        let http_client = reqwest::Client::builder().build()?;
+        let http_client = build_http_client(&config)?;
         Ok(Self {
+            shutdown: CancellationToken::new(),
+            rate_limiter: RateLimiter::new(config.rate_limit_per_minute),
+            events: EventBus::default(),
             router: RouterClient::new(http_client.clone(), config.router_url.clone()),
             routes: RouteStore::new(pool.clone()),
             restrictions: RestrictionStore::new(pool.clone()),
