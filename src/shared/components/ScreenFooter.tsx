@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, spacing } from '../theme';
+
+/** Holds a screen's pinned buttons clear of the home indicator. */
+export function ScreenFooter({ style, ...viewProps }: ViewProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      style={[styles.footer, { paddingBottom: Math.max(insets.bottom + spacing.xs, spacing.md) }, style]}
+      {...viewProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.sm,
+    backgroundColor: colors.background,
+  },
+});
