@@ -1,0 +1,20 @@
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
+import '../i18n';
+import { queryClient } from '../shared/api/queryClient';
+import { FakeWebSocket } from './fakeWebSocket';
+
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+
+Object.assign(globalThis, { WebSocket: FakeWebSocket });
+
+configure({ asyncUtilTimeout: 15_000 });
+
+notifyManager.setNotifyFunction((notify) => act(notify));
+
+// A finite gcTime starts timers that keep Jest from exiting.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...queries, gcTime: Infinity },
+  mutations: { ...mutations, gcTime: Infinity },
+});
