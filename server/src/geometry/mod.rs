@@ -1,10 +1,13 @@
 //! Distances and directions on WGS 84.
 
-use serde::{Deserialize, Serialize};
-use utoipa::ToSchema;
+mod coordinate;
+mod encoding;
+mod plane;
+mod route_line;
+#[cfg(test)]
+pub mod testing;
 
-#[derive(Clone, Copy, Debug, PartialEq, Serialize, Deserialize, ToSchema)]
-pub struct Coordinate {
-    pub lat: f64,
-    pub lon: f64,
-}
+pub use coordinate::{Coordinate, build_envelope, measure_turn_deg};
+pub use encoding::{decode_polyline, encode_polyline};
+pub use plane::{LocalPlane, SegmentProjection, Vector, project_onto_segment};
+pub use route_line::{RouteLine, merge_stretches};

@@ -1,11 +1,22 @@
-pub struct RestrictionStore;
-impl RestrictionStore {
-    pub fn new(_pool: sqlx::PgPool) -> Self {
-        Self
-    }
-}
-impl RestrictionStore {
-    pub async fn load_index(&self) -> anyhow::Result<()> {
-        Ok(())
-    }
-}
+//! Mapped restrictions: their tags, their storage, and the audit of a line against them.
+
+mod audit;
+mod conditions;
+mod dimension;
+mod index;
+mod model;
+mod store;
+mod summary;
+mod tags;
+#[cfg(test)]
+pub mod testing;
+mod values;
+
+pub use audit::Hit;
+pub use dimension::{Dimension, count_axles};
+pub use index::RestrictionIndex;
+pub use model::{RestrictedRoad, Restriction, Rule, Severity, is_heavy};
+pub use store::{RestrictionStore, replace_restrictions};
+pub use summary::{RestrictionKind, RestrictionSummary};
+pub use tags::{is_restriction_tag, parse_rules};
+pub use values::parse_maximum;

@@ -1,0 +1,211 @@
+//! Reads the rules of a way or node from its OpenStreetMap tags.
+
+use super::conditions::{parse_comparisons, parse_dimension, split_clauses};
+use super::model::{Direction, RigClass};
+use super::values::parse_value_list;
+use super::{Dimension, Restriction, Rule};
+
+/// Access keys that cover every rig, from general to specific. The most specific one decides.
+/// `motorhome` covers towing rigs too, as the towing vehicle may be a motorhome.
+const ACCESS_HIERARCHY: [&str; 5] = [
+    "access",
+    "vehicle",
+    "motor_vehicle",
+    "motorcar",
+    "motorhome",
+];
+const TRAILER_KEYS: [&str; 2] = ["trailer", "caravan"];
+const TRUCK_KEY: &str = "hgv";
+/// Access values that let through traffic pass.
+const PERMISSIVE_VALUES: [&str; 4] = ["yes", "designated", "permissive", "discouraged"];
+const ROUGH_SMOOTHNESS_VALUES: [&str; 4] = ["very_bad", "horrible", "very_horrible", "impassable"];
+
+/// A tag whose key is split into its base and the meaning of its suffixes.
+struct Tag<'a> {
+    base_key: &'a str,
+    value: &'a str,
+    rig_class: RigClass,
+    direction: Option<Direction>,
+    is_conditional: bool,
+}
+
+/// A fast filter: an object with no such tag has no rules.
+pub fn is_restriction_tag(key: &str, value: &str) -> bool {
+    let base_key = key.split_once(':').map_or(key, |(base_key, _)| base_key);
+    if is_access_key(base_key) {
+        return key.contains(":conditional") || is_prohibited(value);
+    }
+    parse_maximum_key(base_key).is_some() || parse_hazard(base_key, value).is_some()
+}
+
+pub fn parse_rules(raw_tags: &[(&str, &str)]) -> Vec<Rule> {
+    let tags: Vec<Tag> = raw_tags
+        .iter()
+        .filter_map(|&(key, value)| parse_tag(key, value))
+        .collect();
+    let is_parkway = raw_tags
+        .iter()
+        .any(|tag| matches!(tag, ("highway", "motorway" | "trunk")));
+
+    let mut rules = Vec::new();
+    for tag in &tags {
+        if let Some(dimension) = parse_maximum_key(tag.base_key) {
+            rules.extend(parse_maximum_rules(tag, dimension));
+        } else if is_access_key(tag.base_key) && tag.is_conditional {
+            rules.extend(parse_conditional_access(tag, is_parkway));
+        } else if let Some(restriction) = parse_hazard(tag.base_key, tag.value) {
+            rules.push(Rule {
+                restriction,
+                rig_class: tag.rig_class,
+                direction: tag.direction,
+            });
+        }
+    }
+    let [trailer_key, caravan_key] = TRAILER_KEYS;
+    for hierarchy in [
+        &ACCESS_HIERARCHY[..],
+        &[trailer_key],
+        &[caravan_key],
+        &[TRUCK_KEY],
+    ] {
+        for direction in [Direction::Forward, Direction::Backward] {
+            rules.extend(find_ban(&tags, hierarchy, direction, is_parkway));
+        }
+    }
+    rules
+}
+
+/// `None` for a suffix that concerns other traffic (`:bus`) or is no restriction (`:signed`).
+fn parse_tag<'a>(key: &'a str, value: &'a str) -> Option<Tag<'a>> {
+    let mut key_parts = key.split(':');
+    let mut tag = Tag {
+        base_key: key_parts.next()?,
+        value,
+        rig_class: RigClass::Any,
+        direction: None,
+        is_conditional: false,
+    };
+    tag.rig_class = get_rig_class(tag.base_key);
+    for suffix in key_parts {
+        match suffix {
+            "forward" => tag.direction = Some(Direction::Forward),
+            "backward" => tag.direction = Some(Direction::Backward),
+            "conditional" => tag.is_conditional = true,
+            "physical" | "legal" | "lanes" | "both_ways" => {}
+            _ if is_access_key(suffix) => tag.rig_class = get_rig_class(suffix),
+            _ => return None,
+        }
+    }
+    Some(tag)
+}
+
+fn is_access_key(key: &str) -> bool {
+    ACCESS_HIERARCHY.contains(&key) || TRAILER_KEYS.contains(&key) || key == TRUCK_KEY
+}
+
+fn get_rig_class(access_key: &str) -> RigClass {
+    match access_key {
+        TRUCK_KEY => RigClass::Heavy,
+        _ if TRAILER_KEYS.contains(&access_key) => RigClass::Towing,
+        _ => RigClass::Any,
+    }
+}
+
+fn get_ban(access_key: &str, is_parkway: bool) -> Restriction {
+    match get_rig_class(access_key) {
+        RigClass::Heavy => Restriction::TruckBan { is_parkway },
+        RigClass::Towing => Restriction::TrailerBan,
+        RigClass::Any if access_key == "motorhome" => Restriction::MotorhomeBan,
+        RigClass::Any => Restriction::MotorVehicleBan,
+    }
+}
+
+/// True when every lane is closed.
+fn is_prohibited(access_value: &str) -> bool {
+    access_value
+        .split('|')
+        .all(|lane| lane.trim().eq_ignore_ascii_case("no"))
+}
+
+fn parse_maximum_key(base_key: &str) -> Option<Dimension> {
+    parse_dimension(base_key.strip_prefix("max")?)
+}
+
+fn parse_hazard(base_key: &str, value: &str) -> Option<Restriction> {
+    match base_key {
+        "ford" if value != "no" => Some(Restriction::Ford),
+        "highway" if value == "ford" => Some(Restriction::Ford),
+        "4wd_only" if value != "no" => Some(Restriction::RoughRoad),
+        "smoothness" if ROUGH_SMOOTHNESS_VALUES.contains(&value) => Some(Restriction::RoughRoad),
+        "seasonal" if value != "no" => Some(Restriction::SeasonalClosure),
+        _ => None,
+    }
+}
+
+fn parse_maximum_rules(tag: &Tag, dimension: Dimension) -> Vec<Rule> {
+    // A clearance is physical, whichever vehicles its sign addresses.
+    let is_clearance = matches!(dimension, Dimension::Height | Dimension::Width);
+    let rig_class = if is_clearance {
+        RigClass::Any
+    } else {
+        tag.rig_class
+    };
+    // A trip has no date or purpose, so every conditional maximum applies and no exemption does.
+    split_clauses(tag.value)
+        .into_iter()
+        .flat_map(|clause| parse_value_list(dimension, clause.value))
+        .map(|restriction| Rule {
+            restriction,
+            rig_class,
+            direction: tag.direction,
+        })
+        .collect()
+}
+
+fn parse_conditional_access(tag: &Tag, is_parkway: bool) -> Vec<Rule> {
+    split_clauses(tag.value)
+        .into_iter()
+        .filter(|clause| !PERMISSIVE_VALUES.contains(&clause.value))
+        .flat_map(|clause| match parse_comparisons(clause.condition) {
+            Some(maximums) => maximums,
+            None if !is_prohibited(clause.value) => Vec::new(),
+            None => match get_ban(tag.base_key, is_parkway) {
+                Restriction::MotorVehicleBan => vec![Restriction::SeasonalClosure],
+                ban => vec![ban],
+            },
+        })
+        .map(|restriction| build_access_rule(tag, restriction, tag.direction))
+        .collect()
+}
+
+/// The ban, if any, stated by the most specific tag of `hierarchy` that covers `direction`.
+fn find_ban(
+    tags: &[Tag],
+    hierarchy: &[&str],
+    direction: Direction,
+    is_parkway: bool,
+) -> Option<Rule> {
+    let tag = hierarchy.iter().rev().find_map(|&key| {
+        tags.iter()
+            .filter(|tag| tag.base_key == key && !tag.is_conditional)
+            .filter(|tag| tag.direction.is_none_or(|own| own == direction))
+            .max_by_key(|tag| (tag.direction.is_some(), is_prohibited(tag.value)))
+    })?;
+    is_prohibited(tag.value)
+        .then(|| build_access_rule(tag, get_ban(tag.base_key, is_parkway), Some(direction)))
+}
+
+fn build_access_rule(tag: &Tag, restriction: Restriction, direction: Option<Direction>) -> Rule {
+    // A light rig is warned of a truck ban too. The rig's weight decides only its severity.
+    let is_truck_ban = matches!(restriction, Restriction::TruckBan { .. });
+    let rig_class = if is_truck_ban {
+        RigClass::Any
+    } else {
+        tag.rig_class
+    };
+    Rule {
+        restriction,
+        rig_class,
+        direction,
+    }
+}
