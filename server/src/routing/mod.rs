@@ -1,15 +1,21 @@
-pub struct RouterClient;
-impl RouterClient {
-    pub fn new(_http_client: reqwest::Client, _base_url: url::Url) -> Self {
-        Self
-    }
-}
-pub struct RouteStore;
-impl RouteStore {
-    pub fn new(_pool: sqlx::PgPool) -> Self {
-        Self
-    }
-}
-pub fn build_router() -> utoipa_axum::router::OpenApiRouter<crate::state::AppState> {
-    utoipa_axum::router::OpenApiRouter::new()
-}
+//! Plans routes and detours with Valhalla, audits them, and stores the routes.
+
+mod assembly;
+mod check;
+mod detour;
+mod handlers;
+mod maneuver;
+mod planner;
+mod refusal;
+mod request;
+mod route;
+mod store;
+mod turns;
+mod valhalla;
+mod warnings;
+
+pub use detour::{DetourOutcome, PlannedDetour, plan_detour};
+pub use handlers::build_router;
+pub use request::{AvoidedRoad, MAX_AVOIDED_ROAD_COUNT, MAX_WAYPOINT_COUNT};
+pub use store::{RouteStore, StoredRoute};
+pub use valhalla::{RouterClient, RouterError};

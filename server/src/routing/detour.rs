@@ -1,0 +1,132 @@
+//! The extra driving that a stop costs, and whether the rig can reach it at all.
+
+use super::assembly::{JoinedLegs, join_legs};
+use super::maneuver::measure_duration_min;
+use super::planner::{PlanError, Planner};
+use super::refusal::RefusalCause;
+use super::store::StoredRoute;
+use super::valhalla::{Location, RoadFilter, RouterClient, RouterError};
+use crate::geometry::{Coordinate, encode_polyline};
+use crate::restrictions::{RestrictionIndex, RestrictionSummary};
+
+/// A detour is planned from this far before the stop to this far after it.
+const WINDOW_RADIUS_MI: f64 = 10.0;
+/// A detour follows the route while it is this near to the route's point at the same mile.
+const SHARED_ROAD_TOLERANCE_M: f64 = 3.0;
+/// An exit that the route itself takes this shortly before the detour starts also leads to the stop.
+const MAX_EXIT_LEAD_MI: f64 = 2.0;
+
+#[derive(Clone, Debug)]
+pub struct PlannedDetour {
+    pub detour_mi: f64,
+    pub detour_min: f64,
+    pub exit_number: Option<String>,
+    /// An encoded polyline, from where the detour leaves the route to where it rejoins it.
+    pub geometry: String,
+}
+
+#[derive(Clone, Debug)]
+pub enum DetourOutcome {
+    Reachable(PlannedDetour),
+    /// With the restriction in the way, or `None` when no usable road leads to the stop.
+    Blocked(Option<RestrictionSummary>),
+}
+
+/// Plans an audited detour from `stored` to the stop that it passes at `route_mile`.
+pub async fn plan_detour(
+    router: &RouterClient,
+    index: &RestrictionIndex,
+    stored: &StoredRoute,
+    stop: Coordinate,
+    route_mile: f64,
+) -> Result<DetourOutcome, RouterError> {
+    // The window stays within one leg, so that the detour skips no waypoint.
+    let legs = &stored.route.legs;
+    let leg = legs
+        .iter()
+        .rfind(|leg| leg.start_route_mile < route_mile)
+        .unwrap_or(&legs[0]);
+    let start_mile =
+        (route_mile - WINDOW_RADIUS_MI).clamp(leg.start_route_mile, leg.end_route_mile);
+    let end_mile = (route_mile + WINDOW_RADIUS_MI).clamp(start_mile, leg.end_route_mile);
+    let locate_mile = |mile: f64| {
+        let is_waypoint = mile == leg.start_route_mile || mile == leg.end_route_mile;
+        let heading_deg = (!is_waypoint).then(|| stored.line.heading_at(mile));
+        Location {
+            heading_deg,
+            ..Location::new(stored.line.point_at(mile), RoadFilter::Exact)
+        }
+    };
+    let locations = [
+        locate_mile(start_mile),
+        Location::new(stop, RoadFilter::AccessRoad),
+        locate_mile(end_mile),
+    ];
+
+    match Planner::new(router, index, &stored.request)
+        .plan_legs(&locations)
+        .await
+    {
+        Ok(legs) => Ok(DetourOutcome::Reachable(measure_detour(
+            &join_legs(&legs),
+            stored,
+            start_mile,
+            end_mile,
+        ))),
+        Err(PlanError::Refused(refusal)) => Ok(DetourOutcome::Blocked(match refusal.cause {
+            RefusalCause::Restriction(restriction) => Some(restriction),
+            _ => None,
+        })),
+        Err(PlanError::Router(error)) => Err(error),
+    }
+}
+
+/// Compares `detour` with the stretch of the route that it replaces.
+fn measure_detour(
+    detour: &JoinedLegs,
+    stored: &StoredRoute,
+    start_mile: f64,
+    end_mile: f64,
+) -> PlannedDetour {
+    let (points, miles) = (detour.line.points(), detour.line.miles());
+    let stop_index = detour.legs[0].end_point_index;
+    // Adding one of these offsets to a detour mile gives the route mile before or after the stop.
+    let (outbound_offset_mi, return_offset_mi) = (start_mile, end_mile - detour.line.length_mi());
+    let is_on_route = |index: usize, offset_mi: f64| {
+        stored
+            .line
+            .point_at(miles[index] + offset_mi)
+            .distance_m(points[index])
+            <= SHARED_ROAD_TOLERANCE_M
+    };
+    let outbound_indexes =
+        (0..stop_index).take_while(|&index| is_on_route(index, outbound_offset_mi));
+    let leave_index = outbound_indexes.last().unwrap_or(0);
+    let return_indexes = (stop_index + 1..points.len())
+        .rev()
+        .take_while(|&index| is_on_route(index, return_offset_mi));
+    let rejoin_index = return_indexes.last().unwrap_or(points.len() - 1);
+
+    // Times are interpolated within maneuvers, so only the stretches that differ are compared.
+    let (leave_mile, rejoin_mile) = (miles[leave_index], miles[rejoin_index]);
+    let added_min = measure_duration_min(&detour.maneuvers, leave_mile, rejoin_mile);
+    let skipped_min = measure_duration_min(
+        &stored.route.maneuvers,
+        leave_mile + outbound_offset_mi,
+        rejoin_mile + return_offset_mi,
+    );
+    let exit_number = detour
+        .maneuvers
+        .iter()
+        .rev()
+        .filter(|maneuver| {
+            maneuver.leg_index == 0 && maneuver.route_mile >= leave_mile - MAX_EXIT_LEAD_MI
+        })
+        .find_map(|maneuver| maneuver.exit_number.clone());
+    PlannedDetour {
+        detour_mi: (detour.line.length_mi() - (end_mile - start_mile)).max(0.0),
+        detour_min: (added_min - skipped_min).max(0.0),
+        exit_number,
+        geometry: encode_polyline(&points[leave_index..=rejoin_index]),
+    }
+}

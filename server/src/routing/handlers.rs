@@ -1,0 +1,126 @@
+//! The route endpoints.
+
+use std::sync::Arc;
+
+use axum::Json;
+use axum::extract::State;
+use serde::Serialize;
+use utoipa::ToSchema;
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
+use uuid::Uuid;
+
+use super::assembly::build_route;
+use super::check::deduplicate_restrictions;
+use super::planner::{PlanError, Planner};
+use super::request::{RouteRequest, RouteWaypoint};
+use super::route::Route;
+use super::valhalla::Location;
+use crate::auth::Session;
+use crate::http::{ApiError, ApiResult, ValidJson, ValidPath};
+use crate::restrictions::{RestrictionIndex, RestrictionSummary};
+use crate::state::AppState;
+
+pub fn build_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+        .routes(routes!(plan_route))
+        .routes(routes!(get_route))
+        .routes(routes!(list_avoided_restrictions))
+}
+
+/// Plan and store a route that breaks no mapped restriction. Responds with 422 where none exists.
+#[utoipa::path(post, path = "/route", request_body = RouteRequest, responses((status = 200, body = Route)))]
+async fn plan_route(
+    State(state): State<AppState>,
+    session: Session,
+    ValidJson(request): ValidJson<RouteRequest>,
+) -> ApiResult<Json<Route>> {
+    request.check_spacing()?;
+    let index = require_index(&state).await?;
+    let planner = Planner::new(&state.router, &index, &request);
+    let legs = planner
+        .plan_trip(&list_locations(&request))
+        .await
+        .map_err(|error| match error {
+            PlanError::Refused(refusal) => refusal.into_api_error(&request),
+            PlanError::Router(error) => error.into(),
+        })?;
+    let planned = build_route(request, &legs);
+    planned.request.check_distance(planned.route.distance_mi)?;
+    let stored = state.routes.insert(session.account_id, planned).await?;
+    Ok(Json(stored.route.clone()))
+}
+
+/// Get a stored route of this account.
+#[utoipa::path(
+    get,
+    path = "/routes/{routeId}",
+    params(("routeId" = Uuid, Path)),
+    responses((status = 200, body = Route))
+)]
+async fn get_route(
+    State(state): State<AppState>,
+    session: Session,
+    ValidPath(route_id): ValidPath<Uuid>,
+) -> ApiResult<Json<Route>> {
+    let stored = state
+        .routes
+        .find_owned(session.account_id, route_id)
+        .await?;
+    Ok(Json(stored.route.clone()))
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+struct AvoidedRestrictionList {
+    avoided_restrictions: Vec<RestrictionSummary>,
+}
+
+/// List the restrictions that the rig would break on a car's route between the same waypoints,
+/// together with the route's `check.avoidedRestrictions`.
+#[utoipa::path(
+    get,
+    path = "/routes/{routeId}/avoided-restrictions",
+    params(("routeId" = Uuid, Path)),
+    responses((status = 200, body = AvoidedRestrictionList))
+)]
+async fn list_avoided_restrictions(
+    State(state): State<AppState>,
+    session: Session,
+    ValidPath(route_id): ValidPath<Uuid>,
+) -> ApiResult<Json<AvoidedRestrictionList>> {
+    let stored = state
+        .routes
+        .find_owned(session.account_id, route_id)
+        .await?;
+    let index = require_index(&state).await?;
+    let planner = Planner::new(&state.router, &index, &stored.request);
+    let broken_restrictions = planner
+        .list_broken_restrictions(&list_locations(&stored.request))
+        .await?;
+    let audited_restrictions = stored.route.check.avoided_restrictions.iter().cloned();
+    let avoided_restrictions =
+        deduplicate_restrictions(broken_restrictions.into_iter().chain(audited_restrictions));
+    Ok(Json(AvoidedRestrictionList {
+        avoided_restrictions,
+    }))
+}
+
+fn list_locations(request: &RouteRequest) -> Vec<Location> {
+    request
+        .waypoints
+        .iter()
+        .map(RouteWaypoint::to_location)
+        .collect()
+}
+
+/// Without an import nothing can be audited, so nothing is planned.
+async fn require_index(state: &AppState) -> ApiResult<Arc<RestrictionIndex>> {
+    state.restrictions.load_index().await?.ok_or_else(|| {
+        ApiError::unavailable(
+            "map_not_imported",
+            "We can't check routes against road limits yet. Try again later.",
+        )
+        .with_cause("no completed map import: run `pullthru-server import-osm FILE`")
+    })
+}

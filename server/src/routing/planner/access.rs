@@ -1,0 +1,97 @@
+//! Makes a leg to a place end on the place's own access road.
+
+use super::search::LegRequest;
+use super::{LegResult, PlanError, PlannedLeg, Planner};
+use crate::routing::refusal::RefusalCause;
+use crate::routing::valhalla::{Location, NearbyRoad, Path, RoadFilter, RoadKind};
+
+/// A leg reaches a place when it ends at most this much farther from it than its access road.
+const ACCESS_TOLERANCE_M: f64 = 50.0;
+/// Valhalla's default limit on a search radius.
+const SEARCH_RADIUS_M: u32 = 200;
+/// Within this distance the router moves a location to a junction.
+const NODE_SNAP_TOLERANCE_M: f64 = 6.0;
+
+impl Planner<'_> {
+    pub(super) async fn reach_destination(
+        &self,
+        request: LegRequest,
+        draft: Option<Path>,
+    ) -> LegResult {
+        let result = self.choose_departure(request, draft).await;
+        let place = request.destination.position;
+        let measure_gap_m = |leg: &PlannedLeg| leg.path.line.end().distance_m(place);
+        let is_doubtful = match &result {
+            Ok(leg) => measure_gap_m(leg) > ACCESS_TOLERANCE_M || leg.path.ends_unpaved(),
+            Err(error) => matches!(error, PlanError::Refused(_)),
+        };
+        if request.destination.road_filter != RoadFilter::AccessRoad || !is_doubtful {
+            return result;
+        }
+
+        let roads = self
+            .router
+            .locate_roads(self.rig, &[place], SEARCH_RADIUS_M)
+            .await?
+            .remove(0);
+        let access_road = choose_access_road(&roads)
+            .ok_or(PlanError::Refused(RefusalCause::NoRoadAtDestination))?;
+        let reaches_place = |leg: &PlannedLeg| {
+            measure_gap_m(leg) <= access_road.distance_m + ACCESS_TOLERANCE_M
+                && (access_road.kind == RoadKind::Track || !ends_on_track(leg, &roads))
+        };
+        if result.as_ref().is_ok_and(reaches_place) {
+            return result;
+        }
+        // The router tried the access road already unless it is a ramp or a track is nearer.
+        let is_track_nearer = roads
+            .iter()
+            .any(|road| road.kind == RoadKind::Track && road.distance_m <= access_road.distance_m);
+        let leg = if access_road.kind == RoadKind::Ramp || is_track_nearer {
+            let destination = Location::new(access_road.position, RoadFilter::Permitted);
+            self.choose_departure(
+                LegRequest {
+                    destination,
+                    ..request
+                },
+                None,
+            )
+            .await?
+        } else {
+            result?
+        };
+        if reaches_place(&leg) {
+            Ok(leg)
+        } else {
+            Err(PlanError::Refused(RefusalCause::NoConnection))
+        }
+    }
+}
+
+/// The road that serves a place, of the `roads` around it, which are sorted by distance.
+fn choose_access_road(roads: &[NearbyRoad]) -> Option<NearbyRoad> {
+    let find_nearest = |kind: RoadKind| roads.iter().find(|road| road.kind == kind).copied();
+    let nearest_road = roads.first()?;
+    let is_about_as_near =
+        |road: &NearbyRoad| road.distance_m <= nearest_road.distance_m + ACCESS_TOLERANCE_M;
+    match nearest_road.kind {
+        // A rest area may have only its ramps. Any other road much farther away lies behind a fence.
+        RoadKind::Motorway | RoadKind::Ramp => [RoadKind::Ordinary, RoadKind::Ramp]
+            .into_iter()
+            .filter_map(find_nearest)
+            .find(is_about_as_near),
+        RoadKind::Track | RoadKind::Ordinary => {
+            find_nearest(RoadKind::Ordinary).or(Some(*nearest_road))
+        }
+    }
+}
+
+fn ends_on_track(leg: &PlannedLeg, roads: &[NearbyRoad]) -> bool {
+    let is_at_end = |kind: RoadKind| {
+        roads.iter().any(|road| {
+            road.kind == kind
+                && road.position.distance_m(leg.path.line.end()) <= NODE_SNAP_TOLERANCE_M
+        })
+    };
+    is_at_end(RoadKind::Track) && !is_at_end(RoadKind::Ordinary)
+}

@@ -1,0 +1,149 @@
+//! Audits the router's path for one leg, and requests another until one is legal.
+
+use super::exclusions::{exclude_avoided_road, exclude_hits, find_likeliest_obstacle};
+use super::{LegResult, PlanError, PlannedLeg, Planner};
+use crate::restrictions::{Hit, RestrictionSummary, Severity};
+use crate::routing::refusal::RefusalCause;
+use crate::routing::valhalla::{Location, NoPath, Path, Profile, RoadFilter};
+use crate::units::METERS_PER_MILE;
+
+const MAX_ROUND_COUNT: usize = 12;
+/// Valhalla's default limit on the exclusions of one request.
+const MAX_EXCLUSION_COUNT: usize = 50;
+/// An end point on a restricted road may move this far to a legal one.
+const END_POINT_RADIUS_M: u32 = 100;
+const END_POINT_TOLERANCE_MI: f64 = 1.0 / METERS_PER_MILE;
+
+#[derive(Clone, Copy, Debug)]
+pub struct LegRequest {
+    pub origin: Location,
+    pub destination: Location,
+    /// The rig halts at the origin, so it could turn around there.
+    pub starts_at_stop: bool,
+}
+
+/// The state of the search for one leg. A clone can try an exclusion without committing to it.
+#[derive(Clone)]
+pub struct LegSearch<'a> {
+    planner: &'a Planner<'a>,
+    request: LegRequest,
+    profile: Profile,
+    exclusions: Vec<Location>,
+    avoided_restrictions: Vec<RestrictionSummary>,
+    /// What was excluded last, and so is the cause if no path remains.
+    last_obstacle: Option<RefusalCause>,
+}
+
+impl<'a> LegSearch<'a> {
+    pub fn new(planner: &'a Planner<'a>, request: LegRequest, profile: Profile) -> Self {
+        Self {
+            planner,
+            request,
+            profile,
+            exclusions: Vec::new(),
+            avoided_restrictions: Vec::new(),
+            last_obstacle: None,
+        }
+    }
+
+    pub fn profile(&self) -> Profile {
+        self.profile
+    }
+
+    /// The only source of `PlannedLeg`s. `draft` stands in for the first request.
+    pub async fn find_legal_leg(&mut self, mut draft: Option<Path>) -> LegResult {
+        for _ in 0..MAX_ROUND_COUNT {
+            let path = match draft.take() {
+                Some(path) => path,
+                None => self.request_path().await?,
+            };
+            let hits = self.planner.index.audit_line(&path.line, self.planner.rig);
+            let blocking_hits: Vec<&Hit> = hits
+                .iter()
+                .filter(|hit| hit.severity == Severity::Blocking)
+                .collect();
+            let uses_avoided_road = self.exclude_avoided_roads(&path);
+            if blocking_hits.is_empty() && !uses_avoided_road {
+                return Ok(PlannedLeg {
+                    path,
+                    hits,
+                    avoided_restrictions: self.avoided_restrictions.clone(),
+                });
+            }
+            self.widen_restricted_end_points(&path, &blocking_hits);
+            self.exclude_restrictions(&path, &blocking_hits);
+        }
+        Err(self.build_refusal(NoPath::NotFound))
+    }
+
+    pub fn exclude_restrictions(&mut self, path: &Path, hits: &[&Hit]) {
+        self.exclusions.extend(exclude_hits(&path.line, hits));
+        self.avoided_restrictions
+            .extend(hits.iter().map(|hit| hit.summarize()));
+        if let Some(hit) = find_likeliest_obstacle(&path.line, hits.iter().copied()) {
+            self.last_obstacle = Some(RefusalCause::Restriction(hit.summarize()));
+        }
+    }
+
+    /// Returns whether `path` uses a road that the driver avoids.
+    fn exclude_avoided_roads(&mut self, path: &Path) -> bool {
+        let previous_count = self.exclusions.len();
+        for road in self.planner.avoided_roads {
+            if let Some(exclusion) = exclude_avoided_road(&path.line, road) {
+                self.exclusions.push(exclusion);
+                self.last_obstacle = Some(RefusalCause::AvoidedRoad {
+                    road_name: road.road_name.clone(),
+                });
+            }
+        }
+        self.exclusions.len() > previous_count
+    }
+
+    /// The router snaps to an excluded road all the same, so it needs other candidates.
+    fn widen_restricted_end_points(&mut self, path: &Path, hits: &[&Hit]) {
+        let LegRequest {
+            origin,
+            destination,
+            ..
+        } = &mut self.request;
+        for (location, mile) in [(origin, 0.0), (destination, path.line.length_mi())] {
+            let is_restricted = hits.iter().any(|hit| {
+                (hit.start_mile - END_POINT_TOLERANCE_MI..=hit.end_mile + END_POINT_TOLERANCE_MI)
+                    .contains(&mile)
+            });
+            if is_restricted && location.road_filter != RoadFilter::Exact {
+                location.radius_m = END_POINT_RADIUS_M;
+            }
+        }
+    }
+
+    /// Requests a path, and relaxes the profile for as long as there is none.
+    async fn request_path(&mut self) -> Result<Path, PlanError<RefusalCause>> {
+        if self.exclusions.len() > MAX_EXCLUSION_COUNT {
+            return Err(self.build_refusal(NoPath::NotFound));
+        }
+        let Planner { router, rig, .. } = self.planner;
+        let locations = [self.request.origin, self.request.destination];
+        loop {
+            let reason = match router
+                .request_paths(rig, self.profile, &locations, &self.exclusions)
+                .await?
+            {
+                Ok(mut paths) => return Ok(paths.remove(0)),
+                Err(reason) => reason,
+            };
+            match (reason, self.profile.relax(rig)) {
+                (NoPath::NoRoadNearby | NoPath::NotFound, Some(profile)) => self.profile = profile,
+                _ => return Err(self.build_refusal(reason)),
+            }
+        }
+    }
+
+    fn build_refusal(&self, reason: NoPath) -> PlanError<RefusalCause> {
+        PlanError::Refused(self.last_obstacle.clone().unwrap_or(match reason {
+            NoPath::NoRoadNearby => RefusalCause::NoRoadAtEitherEnd,
+            NoPath::NotFound | NoPath::Unconnected => RefusalCause::NoConnection,
+            NoPath::OverLimit => RefusalCause::LegTooLong,
+        }))
+    }
+}
