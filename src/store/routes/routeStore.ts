@@ -1,19 +1,33 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { queryClient } from '../../shared/api/queryClient';
 import type { Route } from '../../shared/api/types';
+import { createPersistedStore } from '../persistedStore';
 import { sendRequest } from '../session/sendRequest';
-import { readRecord, writeRecord } from '../storage';
+import { listKeys, readRecord, removeRecords, writeRecord } from '../storage';
 
 const KEY_PREFIX = 'account/route/';
 
-async function readOrDownloadRoute(routeId: string): Promise<Route> {
-  const savedRoute = await readRecord<Route>(`${KEY_PREFIX}${routeId}`);
-  if (savedRoute !== null) {
-    return savedRoute;
-  }
+/** A route that stays in storage although no trip refers to it. */
+export const useRetainedRouteStore = createPersistedStore<{ routeId: string | null }>('account/retained-route', {
+  routeId: null,
+});
+
+export async function downloadRoute(routeId: string): Promise<Route> {
   const route = await sendRequest<Route>({ url: `/routes/${routeId}` });
   await writeRecord(`${KEY_PREFIX}${routeId}`, route);
   return route;
+}
+
+async function readOrDownloadRoute(routeId: string): Promise<Route> {
+  return (await readRecord<Route>(`${KEY_PREFIX}${routeId}`)) ?? downloadRoute(routeId);
+}
+
+export async function listStoredRouteIds(): Promise<string[]> {
+  return (await listKeys(KEY_PREFIX)).map((key) => key.slice(KEY_PREFIX.length));
+}
+
+export function removeStoredRoutes(routeIds: string[]): Promise<void> {
+  return removeRecords(routeIds.map((routeId) => `${KEY_PREFIX}${routeId}` as const));
 }
 
 export async function saveRoute(route: Route): Promise<void> {

@@ -1,4 +1,6 @@
 import { create } from 'zustand';
+import { t } from '../../i18n';
+import { UserFacingError } from '../../shared/api/ApiError';
 import type { Trip } from '../../shared/api/types';
 import { readRecords, removeRecords, writeRecord } from '../storage';
 
@@ -18,6 +20,15 @@ export function useTrip(tripId: string): Trip | undefined {
 
 export function getTrip(tripId: string): Trip | undefined {
   return useTripStore.getState().tripsById.get(tripId);
+}
+
+/** Throws `UserFacingError` for a deleted trip. */
+export function requireTrip(tripId: string): Trip {
+  const trip = getTrip(tripId);
+  if (trip === undefined) {
+    throw new UserFacingError(t('trips.errors.tripDeleted'));
+  }
+  return trip;
 }
 
 export function saveTrip(trip: Trip): void {
