@@ -1,0 +1,106 @@
+//! The job that routes the rig to each stop that has a restriction nearby.
+
+use std::mem;
+use std::time::{Duration, Instant};
+
+use futures_util::{StreamExt, stream};
+use itertools::Itertools;
+use serde::{Deserialize, Serialize};
+use uuid::Uuid;
+
+use super::access_store::{AccessResult, AccessResults, store_access_results};
+use super::corridor::{Candidate, Corridor};
+use super::detour_cache::{DETOUR_CONCURRENCY, StopAccess, find_stop_access};
+use super::search::{Fit, StopSearch};
+use crate::jobs::{Job, JobError};
+use crate::places::StopCategory;
+use crate::restrictions::RestrictionIndex;
+use crate::routing::StoredRoute;
+use crate::state::AppState;
+
+/// Each flush makes the app fetch the whole list again.
+const FLUSH_INTERVAL: Duration = Duration::from_millis(500);
+/// One failing stop does not hold up the others, but this many in a row mean a router outage.
+const MAX_CONSECUTIVE_FAILURE_COUNT: usize = DETOUR_CONCURRENCY;
+
+#[derive(Serialize, Deserialize)]
+pub struct CheckAccessJob {
+    pub route_id: Uuid,
+    pub category: StopCategory,
+}
+
+impl Job for CheckAccessJob {
+    const QUEUE: &'static str = "stop_access";
+    const CONCURRENCY: usize = 4;
+    /// A retry resumes after the results that are already stored.
+    const TIMEOUT: Duration = Duration::from_mins(2);
+    const RETRY_DELAY: Duration = Duration::from_secs(1);
+
+    fn build_idempotency_key(&self) -> String {
+        format!("{}/{:?}", self.route_id, self.category)
+    }
+
+    async fn run(self, state: AppState) -> Result<(), JobError> {
+        // A tile can arrive while the job runs, and a running job cannot be enqueued again.
+        while let Some((_, route)) = state.routes.find(self.route_id).await? {
+            let search = StopSearch::load(&state, &route).await?;
+            let candidates = search
+                .find_stops(&Corridor::new(&route.line, self.category))
+                .filter_map(|(candidate, fit)| (fit == Fit::NeedsAccessCheck).then_some(candidate))
+                .collect_vec();
+            if candidates.is_empty() {
+                break;
+            }
+            check_candidates(&state, &search.restrictions, &route, candidates).await?;
+        }
+        Ok(())
+    }
+}
+
+/// Stores a result for every candidate that the router answers for, and fails if any is left.
+async fn check_candidates(
+    state: &AppState,
+    restrictions: &RestrictionIndex,
+    route: &StoredRoute,
+    candidates: Vec<Candidate>,
+) -> anyhow::Result<()> {
+    let mut checks = stream::iter(candidates)
+        .map(|candidate| async move {
+            (
+                candidate.key(),
+                find_stop_access(state, restrictions, route, &candidate).await,
+            )
+        })
+        .buffer_unordered(DETOUR_CONCURRENCY);
+    let mut results = AccessResults::new();
+    let mut flushed_at = Instant::now();
+    let mut consecutive_failure_count = 0;
+    let mut outcome = Ok(());
+    while consecutive_failure_count < MAX_CONSECUTIVE_FAILURE_COUNT
+        && let Some((key, access)) = checks.next().await
+    {
+        let block = match access {
+            Ok(StopAccess::Reachable(_)) => None,
+            Ok(StopAccess::Blocked(block)) => Some(block),
+            Err(error) => {
+                consecutive_failure_count += 1;
+                outcome = Err(error.into());
+                continue;
+            }
+        };
+        consecutive_failure_count = 0;
+        results.insert(
+            key,
+            AccessResult {
+                map_import_id: restrictions.import_id,
+                block,
+            },
+        );
+        if flushed_at.elapsed() >= FLUSH_INTERVAL {
+            store_access_results(&state.pool, route.id, mem::take(&mut results)).await?;
+            flushed_at = Instant::now();
+        }
+    }
+    store_access_results(&state.pool, route.id, results).await?;
+    outcome
+}
