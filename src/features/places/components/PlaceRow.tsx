@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { AppPressable } from '../../../shared/components/AppPressable';
+import { AppText } from '../../../shared/components/AppText';
+import { colors, spacing } from '../../../shared/theme';
+
+interface PlaceRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
+  name: string;
+  /** The tile and its captions. */
+  leading: ReactNode;
+  isSelected?: boolean;
+  onPress: () => void;
+  /** The lines under the name. */
+  children: ReactNode;
+}
+
+/** The layout of a place in a list. Screen readers announce its text, name first. */
+export function PlaceRow({
+  name,
+  leading,
+  isSelected,
+  onPress,
+  children,
+  ...accessibilityProps
+}: PlaceRowProps): ReactElement {
+  return (
+    <AppPressable
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[styles.row, isSelected && styles.selected]}
+      {...accessibilityProps}
+    >
+      <View style={styles.content}>
+        <AppText variant="name" numberOfLines={2}>
+          {name}
+        </AppText>
+        {children}
+      </View>
+      <View style={styles.leading}>{leading}</View>
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row-reverse',
+    gap: spacing.xs,
+    paddingLeft: 6,
+    paddingRight: spacing.sm,
+    paddingVertical: 10,
+    borderBottomColor: colors.divider,
+    borderBottomWidth: 1,
+  },
+  selected: { backgroundColor: colors.surfaceRaised },
+  leading: { minWidth: 68, alignItems: 'center', gap: spacing.xs, paddingTop: 2 },
+  content: { flex: 1 },
+});

@@ -1,0 +1,89 @@
+import { t } from '../../../i18n';
+import type { PlaceSummary, RestrictionKind, Rig, StopBlock } from '../../../shared/api/types';
+import { describeRestriction, formatRestrictionValue } from '../../../shared/format/dimensions';
+
+export interface PlaceFit {
+  status: 'fits' | 'unknown' | 'blocked';
+  title: string;
+  message: string;
+}
+
+/** The server's result for the rig that it was given. */
+interface ServerFitCheck {
+  block?: StopBlock | null;
+  blockReason?: string | null;
+}
+
+interface ListedRestriction {
+  kind: 'length' | 'height' | 'weight';
+  value: number;
+  rigValue: number;
+}
+
+function formatRigValue(kind: RestrictionKind, rig: Rig): string | null {
+  const valuesByKind: Partial<Record<RestrictionKind, number>> = {
+    height: rig.heightIn,
+    width: rig.widthIn,
+    length: rig.lengthFt,
+    weight: rig.weightLb,
+  };
+  return formatRestrictionValue({ kind, value: valuesByKind[kind] ?? null }, rig.units);
+}
+
+/** "35 ft limit, your rig is 40 ft". */
+function describeBlock({ cause, restriction }: StopBlock, rig: Rig): string {
+  if (restriction === null) {
+    return t('places.fit.noAccess');
+  }
+  const isOwnRestriction = cause === 'place_restriction';
+  const description =
+    isOwnRestriction && restriction.kind === 'length'
+      ? t('places.fit.lengthLimit', { limit: formatRestrictionValue(restriction, rig.units) })
+      : describeRestriction(restriction, rig.units);
+  const rigValue = formatRigValue(restriction.kind, rig);
+  const reason = rigValue === null ? description : t('places.fit.withRigValue', { restriction: description, rigValue });
+  return isOwnRestriction ? reason : t('places.fit.onAccessRoad', { reason });
+}
+
+function listRestrictions(place: PlaceSummary, rig: Rig): ListedRestriction[] {
+  return [
+    { kind: 'length', value: place.maxLengthFt, rigValue: rig.lengthFt },
+    { kind: 'height', value: place.maxHeightIn, rigValue: rig.heightIn },
+    { kind: 'weight', value: place.maxWeightLb, rigValue: rig.weightLb },
+  ].filter((restriction): restriction is ListedRestriction => typeof restriction.value === 'number');
+}
+
+function describeComparisons(restrictions: ListedRestriction[], rig: Rig): string[] {
+  return restrictions.map((restriction) =>
+    t(`places.fit.comparisons.${restriction.kind}`, {
+      limit: formatRestrictionValue(restriction, rig.units),
+      rigValue: formatRigValue(restriction.kind, rig),
+    }),
+  );
+}
+
+/** Words the fit check. A place fits only when it lists a maximum length: an absent value is unknown. */
+export function describePlaceFit(place: PlaceSummary, { block, blockReason }: ServerFitCheck, rig: Rig): PlaceFit {
+  const restrictions = listRestrictions(place, rig);
+  // The rig may have grown since the server's check. Values that read the same differ only by unit conversion.
+  const exceededRestrictions = restrictions.filter(
+    (restriction) =>
+      restriction.value < restriction.rigValue &&
+      formatRestrictionValue(restriction, rig.units) !== formatRigValue(restriction.kind, rig),
+  );
+  const blockMessage = block
+    ? describeBlock(block, rig)
+    : (blockReason ?? describeComparisons(exceededRestrictions, rig).join(' '));
+  if (blockMessage !== '') {
+    return { status: 'blocked', title: t('places.fit.blocked'), message: blockMessage };
+  }
+  const comparisons = describeComparisons(restrictions, rig);
+  if (restrictions.some(({ kind }) => kind === 'length')) {
+    return { status: 'fits', title: t('places.fit.fits'), message: comparisons.join(' ') };
+  }
+  return {
+    status: 'unknown',
+    title: t(restrictions.length === 0 ? 'places.fit.unknown' : 'places.fit.lengthUnknown'),
+    message: [...comparisons, t('places.fit.unknownMessage')].join(' '),
+  };
+}
