@@ -1,0 +1,22 @@
+/** Towns that each schematic interstate passes, west to east or south to north, by route number. */
+export const INTERSTATE_TOWNS: Record<number, string> = {
+  5: 'San Diego CA, Oceanside CA, Los Angeles CA, Bakersfield CA, Sacramento CA, Redding CA, Eugene OR, Portland OR, Olympia WA, Tacoma WA, Seattle WA, Bellingham WA',
+  10: 'Los Angeles CA, Indio CA, Blythe CA, Phoenix AZ, Tucson AZ, Las Cruces NM, El Paso TX, Van Horn TX, Fort Stockton TX, San Antonio TX, Houston TX, Baton Rouge LA, Mobile AL, Tallahassee FL, Jacksonville FL',
+  15: 'San Diego CA, San Bernardino CA, Barstow CA, Las Vegas NV, Cedar City UT, Provo UT, Salt Lake City UT, Idaho Falls ID, Butte MT, Great Falls MT',
+  20: 'Van Horn TX, Midland TX, Dallas TX, Shreveport LA, Jackson MS, Birmingham AL, Atlanta GA, Columbia SC, Florence SC',
+  25: 'Las Cruces NM, Albuquerque NM, Santa Fe NM, Las Vegas NM, Raton NM, Pueblo CO, Denver CO, Cheyenne WY, Casper WY, Buffalo WY',
+  35: 'Laredo TX, San Antonio TX, Austin TX, Dallas TX, Oklahoma City OK, Wichita KS, Kansas City MO, Des Moines IA, Minneapolis MN, Duluth MN',
+  40: 'Barstow CA, Needles CA, Kingman AZ, Flagstaff AZ, Holbrook AZ, Gallup NM, Albuquerque NM, Amarillo TX, Oklahoma City OK, Little Rock AR, Memphis TN, Nashville TN, Knoxville TN, Raleigh NC, Wilmington NC',
+  44: 'Oklahoma City OK, Tulsa OK, Springfield MO, St. Louis MO',
+  55: 'New Orleans LA, Hammond LA, Jackson MS, Memphis TN, St. Louis MO, Chicago IL',
+  65: 'Mobile AL, Montgomery AL, Birmingham AL, Nashville TN, Louisville KY, Indianapolis IN, Gary IN',
+  70: 'Beaver UT, Richfield UT, Salina UT, Ferron UT, East Carbon City UT, Loma CO, Redlands CO, Grand Junction CO, Rifle CO, Glenwood Springs CO, Gypsum CO, Eagle CO, Edwards CO, Vail CO, Frisco CO, Silverthorne CO, Georgetown CO, Idaho Springs CO, Denver CO, Limon CO, Hays KS, Kansas City MO, St. Louis MO, Indianapolis IN, Columbus OH, Baltimore MD',
+  75: 'Naples FL, Arcadia FL, Tampa FL, Gainesville FL, Atlanta GA, Knoxville TN, Cincinnati OH, Toledo OH, Detroit MI, Saginaw MI, Gaylord MI',
+  80: 'Oakland CA, Sacramento CA, Reno NV, Winnemucca NV, Elko NV, Salt Lake City UT, Rock Springs WY, Cheyenne WY, Kearney NE, Omaha NE, Des Moines IA, Gary IN, Toledo OH, Norwalk OH, Youngstown OH, New York City NY',
+  81: 'Knoxville TN, Roanoke VA, Harrisburg PA, Scranton PA, Syracuse NY',
+  84: 'Portland OR, Pendleton OR, Boise ID, Twin Falls ID, Tremonton UT',
+  85: 'Montgomery AL, Atlanta GA, Charlotte NC, Durham NC, Richmond VA',
+  90: 'Seattle WA, Ellensburg WA, Spokane WA, Missoula MT, Butte MT, Billings MT, Buffalo WY, Rapid City SD, Sioux Falls SD, La Crosse WI, Madison WI, Chicago IL, Gary IN, Toledo OH, Norwalk OH, Cleveland OH, Erie PA, Buffalo NY, Syracuse NY, Albany NY, Boston MA',
+  94: 'Billings MT, Glendive MT, Bismarck ND, Fargo ND, Minneapolis MN, Madison WI, Milwaukee WI',
+  95: 'Miami FL, West Palm Beach FL, Daytona Beach FL, Jacksonville FL, Savannah GA, Florence SC, Richmond VA, Baltimore MD, Philadelphia PA, New York City NY, New Haven CT, Providence RI, Boston MA, Portland ME, Bangor ME',
+};
