@@ -17,6 +17,8 @@ const ABBREVIATIONS = new Map([
 /** An exact match outranks a partial match with up to this many times its population. */
 const EXACT_MATCH_WEIGHT = 1000;
 const PREFIX_MATCH_WEIGHT = 30;
+/** Ranks the city of New York above the state. */
+const STATE_POPULATION_WEIGHT = 0.25;
 
 function splitWords(text: string): string[] {
   const plainText = text
@@ -30,6 +32,7 @@ function normalizeText(text: string): string {
   return splitWords(text)
     .map((word) => ABBREVIATIONS.get(word) ?? word)
     .join(' ')
+    .replace(/^(new york city|nyc)\b/, 'new york')
     .replace(/ (us|usa|united states)$/, '');
 }
 
@@ -52,7 +55,11 @@ function buildStateEntry(stateTowns: Town[]): SearchEntry {
   const center = { lat: sumField('lat') / stateTowns.length, lon: sumField('lon') / stateTowns.length };
   const centralTown = findNearestTown(stateTowns, center);
   return buildEntry(
-    { ...centralTown, name: STATE_NAMES[centralTown.stateCode], population: sumField('population') },
+    {
+      ...centralTown,
+      name: STATE_NAMES[centralTown.stateCode],
+      population: sumField('population') * STATE_POPULATION_WEIGHT,
+    },
     'state',
   );
 }

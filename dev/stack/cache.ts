@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { mkdir, mkdtemp, realpath, rename, rm, stat } from 'node:fs/promises';
+import { existsSync, rmSync } from 'node:fs';
+import { mkdir, mkdtemp, realpath, rename, stat } from 'node:fs/promises';
 import path from 'node:path';
 
 export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
@@ -28,6 +28,8 @@ export async function ensureCacheDirectory(name: string, build: (directory: stri
   }
   await mkdir(CACHE_DIRECTORY, { recursive: true });
   const buildDirectory = await mkdtemp(`${directory}.partial-`);
+  const removeBuildDirectory = (): void => rmSync(buildDirectory, { recursive: true, force: true, maxRetries: 3 });
+  process.on('exit', removeBuildDirectory);
   try {
     await build(buildDirectory);
     await rename(buildDirectory, directory);
@@ -37,7 +39,8 @@ export async function ensureCacheDirectory(name: string, build: (directory: stri
       throw error;
     }
   } finally {
-    await rm(buildDirectory, { recursive: true, force: true });
+    process.off('exit', removeBuildDirectory);
+    removeBuildDirectory();
   }
   return directory;
 }

@@ -5,7 +5,7 @@ import { findFreePort } from './ports';
 import { type Environment, type ProcessService, startProcess, startProcessService, waitForSuccess } from './processes';
 import { LOOPBACK_HOST } from './service';
 
-export const SERVER_MANIFEST_PATH = path.join(PROJECT_DIRECTORY, 'server/Cargo.toml');
+const SERVER_MANIFEST_PATH = path.join(PROJECT_DIRECTORY, 'server/Cargo.toml');
 const TARGET_DIRECTORY = path.resolve(PROJECT_DIRECTORY, process.env.CARGO_TARGET_DIR ?? 'server/target');
 
 const DEFAULT_SETTINGS: Environment = {

@@ -5,12 +5,10 @@ import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import { LRUCache } from 'lru-cache';
-import { listTowns, type Town } from '../../towns/towns';
 import { buildValhallaConfig } from './config';
+import { loadCoveredTowns } from './coveredTowns';
 
 const VECTOR_TILE_CACHE_BYTES = 128 * 1024 * 1024;
-/** A town is in the extract's area if a road is this close to its center. */
-const TOWN_ROAD_DISTANCE_M = 1600;
 
 interface ValhallaError extends Error {
   code?: number;
@@ -20,18 +18,6 @@ interface ValhallaError extends Error {
 function createActorPool(tileDirectory: string, actorCount: number): Pool<Actor> {
   const config = buildValhallaConfig(tileDirectory);
   return createPool({ create: async () => new Actor(config), destroy: async () => {} }, { max: actorCount });
-}
-
-async function findCoveredTowns(actor: Actor): Promise<Town[]> {
-  const towns = listTowns();
-  const locations = towns.map(({ lat, lon }) => ({
-    lat,
-    lon,
-    search_cutoff: TOWN_ROAD_DISTANCE_M,
-    minimum_reachability: 0,
-  }));
-  const matches = await actor.locate({ locations, costing: 'auto' });
-  return towns.filter((_, index) => matches[index].edges?.length > 0);
 }
 
 /** Serves the preview map. It has its own `Actor`, so that slow low-zoom tiles never delay a route. */
@@ -45,7 +31,6 @@ function createMapApp(tileDirectory: string): Hono {
       return new Uint8Array(await actors.use((actor) => actor.tile({ tile: { z, x, y } })));
     },
   });
-  let coveredTowns: Promise<Town[]> | undefined;
 
   return new Hono()
     .get('/tiles/:z{\\d+}/:x{\\d+}/:fileName{\\d+\\.mvt}', cors(), async (context) => {
@@ -53,10 +38,7 @@ function createMapApp(tileDirectory: string): Hono {
       const tile = await vectorTiles.forceFetch(`${z}/${x}/${parseInt(fileName, 10)}`);
       return context.body(tile, 200, { 'Content-Type': 'application/vnd.mapbox-vector-tile' });
     })
-    .get('/towns.json', cors(), async (context) => {
-      coveredTowns ??= actors.use(findCoveredTowns);
-      return context.json(await coveredTowns);
-    });
+    .get('/towns.json', cors(), async (context) => context.json(await loadCoveredTowns(tileDirectory, actors)));
 }
 
 /** Serves the part of Valhalla's HTTP API that the server uses, and the preview map's data. */
