@@ -18,5 +18,5 @@ pub use index::RestrictionIndex;
 pub use model::{RestrictedRoad, Restriction, Rule, Severity, is_heavy};
 pub use store::{RestrictionStore, replace_restrictions};
 pub use summary::{RestrictionKind, RestrictionSummary};
-pub use tags::{is_restriction_tag, parse_rules};
+pub use tags::{is_drivable, is_restriction_tag, parse_rules};
 pub use values::parse_maximum;

@@ -18,6 +18,15 @@ const TRAILER_KEYS: [&str; 2] = ["trailer", "caravan"];
 const TRUCK_KEY: &str = "hgv";
 /// Access values that let through traffic pass.
 const PERMISSIVE_VALUES: [&str; 4] = ["yes", "designated", "permissive", "discouraged"];
+const NON_MOTOR_HIGHWAY_VALUES: [&str; 7] = [
+    "footway",
+    "path",
+    "cycleway",
+    "bridleway",
+    "pedestrian",
+    "steps",
+    "corridor",
+];
 const ROUGH_SMOOTHNESS_VALUES: [&str; 4] = ["very_bad", "horrible", "very_horrible", "impassable"];
 
 /// A tag whose key is split into its base and the meaning of its suffixes.
@@ -36,6 +45,19 @@ pub fn is_restriction_tag(key: &str, value: &str) -> bool {
         return key.contains(":conditional") || is_prohibited(value);
     }
     parse_maximum_key(base_key).is_some() || parse_hazard(base_key, value).is_some()
+}
+
+/// Whether a router could send a vehicle along a way with these tags.
+pub fn is_drivable(tags: &[(&str, &str)]) -> bool {
+    let is_open_to_vehicles = || {
+        tags.iter()
+            .any(|&(key, value)| is_access_key(key) && !is_prohibited(value))
+    };
+    tags.iter().any(|tag| match *tag {
+        ("highway", value) => !NON_MOTOR_HIGHWAY_VALUES.contains(&value) || is_open_to_vehicles(),
+        ("route", "ferry" | "shuttle_train") => true,
+        _ => false,
+    })
 }
 
 pub fn parse_rules(raw_tags: &[(&str, &str)]) -> Vec<Rule> {

@@ -20,6 +20,7 @@ use crate::auth::Session;
 use crate::http::{ApiError, ApiResult, ValidJson, ValidPath};
 use crate::restrictions::{RestrictionIndex, RestrictionSummary};
 use crate::state::AppState;
+use crate::stops::prefetch_tiles;
 
 pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
@@ -48,6 +49,7 @@ async fn plan_route(
     let planned = build_route(request, &legs);
     planned.request.check_distance(planned.route.distance_mi)?;
     let stored = state.routes.insert(session.account_id, planned).await?;
+    prefetch_tiles(&state, &stored);
     Ok(Json(stored.route.clone()))
 }
 

@@ -16,7 +16,7 @@ use crate::http::{ApiError, ApiResult};
 
 /// Version of the JSON in `routes.request` and `routes.response`.
 const FORMAT_VERSION: i16 = 1;
-const CACHE_CAPACITY_BYTES: u64 = 128 * 1024 * 1024;
+const CACHE_CAPACITY_BYTES: u64 = 32 * 1024 * 1024;
 const ESTIMATED_BYTES_PER_POINT: usize = 32;
 const ESTIMATED_BYTES_PER_MANEUVER: usize = 512;
 
