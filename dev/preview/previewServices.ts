@@ -1,6 +1,7 @@
 import type { Services } from '../../src/shared/services';
 import { AdPlaceholder } from '../billing/AdPlaceholder';
 import { fakeBilling } from '../billing/fakeBilling';
+import { previewCarDisplay } from '../driving/previewCarDisplay';
 import { simulatedCompass, simulatedLocation } from '../driving/simulatedLocation';
 import { useDeviceState } from './deviceState';
 import { previewDocuments } from './documents';
@@ -17,6 +18,7 @@ export const previewServices: Services = {
   WebPage: PreviewWebPage,
   AdSlot: AdPlaceholder,
   billing: fakeBilling,
+  carDisplay: previewCarDisplay,
   compass: simulatedCompass,
   connectivity: {
     watchConnection: (listener) => {

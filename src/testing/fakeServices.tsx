@@ -6,6 +6,7 @@ import type { Entitlement } from '../shared/services/billing';
 import type { LocationPermission, PositionFix, Unsubscribe } from '../shared/services/device';
 import type { MapHandle, MapViewProps } from '../shared/services/map';
 import { KINGMAN } from './builders';
+import { createFakeCarDisplay } from './fakeCarDisplay';
 
 interface Emitter<Value> {
   subscribe: (listener: (value: Value) => void) => Unsubscribe;
@@ -94,6 +95,7 @@ export function createFakeServices({ isConnected = true, locationPermission = 'g
       restore: getFreeEntitlement,
       entitlement: getFreeEntitlement,
     },
+    carDisplay: createFakeCarDisplay(),
     compass: { watchHeading: headings.subscribe },
     connectivity: {
       watchConnection: (listener) => {

@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 import type { AdSlot, Billing } from './billing';
+import type { CarDisplay } from './car';
 import type {
   CompassService,
   ConnectivityService,
@@ -19,6 +20,7 @@ export interface Services {
   WebPage: WebPageComponent;
   AdSlot: AdSlot;
   billing: Billing;
+  carDisplay: CarDisplay;
   compass: CompassService;
   connectivity: ConnectivityService;
   documents: DocumentService;
