@@ -19,7 +19,7 @@ use crate::http::{ApiResult, ValidQuery};
 use crate::state::AppState;
 use crate::units::METERS_PER_MILE;
 
-const PAGE_SIZE: usize = 50;
+const DEFAULT_PAGE_SIZE: usize = 50;
 const DISTANCE_DECIMAL_COUNT: i32 = 2;
 
 #[derive(Deserialize, Validate, IntoParams)]
@@ -45,6 +45,10 @@ pub struct ExploreQuery {
     /// The previous page's `nextOffset`.
     #[serde(default)]
     offset: u32,
+    /// The page size. The default is 50.
+    #[garde(inner(custom(check_range(1..=1000, "Ask for 1 to 1,000 places at a time."))))]
+    #[param(minimum = 1, maximum = 1000)]
+    limit: Option<usize>,
 }
 
 impl ExploreQuery {
@@ -99,7 +103,7 @@ pub async fn explore_places(
     let coverage = request_nearest_tiles(&state, &index, query.center(), query.bounds()).await?;
 
     let page_start = query.offset as usize;
-    let page_end = page_start + PAGE_SIZE;
+    let page_end = page_start + query.limit.unwrap_or(DEFAULT_PAGE_SIZE);
     let matches = find_matches(&index, &query);
     let total_count = matches.len();
     let places = matches

@@ -8,8 +8,8 @@ use chrono::{DateTime, Utc};
 use itertools::Itertools;
 use rstar::Envelope;
 
-use super::duplicates::{MAX_DUPLICATE_DISTANCE_M, resolve_duplicates};
-use super::tile::{Bounds, TileId, build_place_tree};
+use super::duplicates::{TILE_MARGIN_M, resolve_duplicates};
+use super::tile::{Bounds, TileId};
 use super::tile_index::{CampEntry, TileIndex};
 use super::{Place, PlaceId, StopCategory};
 use crate::geometry::build_envelope;
@@ -114,17 +114,12 @@ impl PlaceIndex {
 
     fn build_tile_index(&self, tile_id: TileId) -> TileIndex {
         let bounds = build_duplicate_search_bounds(tile_id);
-        let nearby_records = build_place_tree(
-            TileId::intersecting(bounds)
-                .flat_map(|tile_id| self.get_records(tile_id))
-                .filter(|record| bounds.contains_point(&record.coordinate().to_index_point())),
-        );
-        let records = self.get_records(tile_id).iter();
-        TileIndex::new(
-            records
-                .map(|record| resolve_duplicates(record, &nearby_records))
-                .collect(),
-        )
+        let nearby_records = TileId::intersecting(bounds)
+            .flat_map(|tile_id| self.get_records(tile_id))
+            .filter(|record| bounds.contains_point(&record.coordinate().to_index_point()));
+        let mut places = resolve_duplicates(nearby_records);
+        places.retain(|resolved| TileId::containing(resolved.place.coordinate()) == tile_id);
+        TileIndex::new(places)
     }
 
     fn get_records(&self, tile_id: TileId) -> &[Arc<Place>] {
@@ -139,7 +134,7 @@ impl PlaceIndex {
 }
 
 fn build_duplicate_search_bounds(tile_id: TileId) -> Bounds {
-    build_envelope(&tile_id.corners(), MAX_DUPLICATE_DISTANCE_M)
+    build_envelope(&tile_id.corners(), TILE_MARGIN_M)
 }
 
 #[cfg(test)]

@@ -29,7 +29,8 @@ pub(super) struct TileIndex {
 }
 
 impl TileIndex {
-    pub fn new(places: Vec<ResolvedPlace>) -> Self {
+    pub fn new(mut places: Vec<ResolvedPlace>) -> Self {
+        places.sort_by_key(|resolved| resolved.place.summary.id);
         let build_tree = |category| {
             build_place_tree(filter_listed(&places).filter(|place| place.is_in_category(category)))
         };

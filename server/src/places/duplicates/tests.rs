@@ -152,3 +152,37 @@ fn duplicates_merge_across_a_tile_border_when_the_second_tile_arrives() {
     let [place] = list_places(&index).try_into().unwrap();
     assert_eq!(place.id.to_string(), "node-1");
 }
+
+#[test]
+fn a_record_is_not_dropped_in_favor_of_one_that_is_itself_dropped() {
+    let records = [("node-1", 0.0), ("node-2", 400.0), ("node-3", 800.0)]
+        .map(|(id, east_m)| build_record(id, east_m, "tourism=caravan_site|name=Lakeside"));
+
+    let ids = list_places(&build_index(records.into()))
+        .into_iter()
+        .map(|place| place.id.to_string());
+
+    assert_eq!(ids.sorted().collect_vec(), ["node-1", "node-3"]);
+}
+
+#[test]
+fn spellings_of_one_truck_stop_chain_are_one_place() {
+    let places = resolve_pair(
+        "amenity=fuel|name=TA",
+        "highway=services|name=Travel Centers of America - Kingman",
+        120.0,
+    );
+
+    assert_eq!(places.len(), 1);
+}
+
+#[test]
+fn a_name_and_its_shorter_form_are_one_place() {
+    let places = resolve_pair(
+        "tourism=caravan_site|name=Gothenburg KOA",
+        "tourism=caravan_site|name=KOA Campground",
+        120.0,
+    );
+
+    assert_eq!(places.len(), 1);
+}

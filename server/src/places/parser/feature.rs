@@ -1,7 +1,8 @@
 //! Decides what an element is.
 
-use super::fuel::has_truck_stop_name;
+use super::name::has_rv_name;
 use super::tags::Tags;
+use super::truck_stops::has_truck_stop_name;
 use crate::places::model::{OvernightOption, PlaceKind};
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq)]
@@ -97,8 +98,12 @@ pub fn is_place_tag(key: &str, value: &str) -> bool {
 
 pub fn classify_feature(tags: Tags, normalized_name: &str) -> Option<Feature> {
     let is_service_area = tags.has_value("highway", &["services"]);
+    // Mappers also tag a truck stop's parking lot as a caravan site.
+    let is_parking_lot = tags.has_value("tourism", &["caravan_site"])
+        && !tags.is_affirmed("power_supply")
+        && !has_rv_name(normalized_name);
     if tags.has_value("amenity", &["fuel"])
-        || (is_service_area && has_truck_stop_name(tags, normalized_name))
+        || ((is_service_area || is_parking_lot) && has_truck_stop_name(tags, normalized_name))
     {
         Some(Feature::Station)
     } else if tags.has_value("tourism", &["caravan_site"]) {

@@ -2,24 +2,15 @@
 
 use std::sync::LazyLock;
 
-use super::name::{NamePattern, compile_name_pattern, normalize_name};
+use super::name::{NamePattern, compile_name_pattern};
 use super::tags::Tags;
+use super::truck_stops::has_truck_stop_name;
 use crate::rigs::FuelType;
 
 const DIESEL_KEYS: [&str; 2] = ["fuel:diesel", "fuel:HGV_diesel"];
 const PROPANE_KEYS: [&str; 2] = ["fuel:lpg", "fuel:propane"];
 const REGULAR_GAS_KEYS: [&str; 2] = ["fuel:gasoline", "fuel:octane_87"];
 
-/// "Pilot", "TA" and "Petro" also begin the names of unrelated stations, such as "Petro Mart" and
-/// "Pilot Point Shell", so they match only before one of the chain's own suffixes.
-static TRUCK_STOP: NamePattern = LazyLock::new(|| {
-    compile_name_pattern(&[
-        "truck ?(stop|plaza)|truck and travel",
-        "flying js?|sapp bros|sapp brothers|road ranger|travel ?centers? of america",
-        "^(loves|pilot|ta)($| [0-9]+| (travel|trucks?|cars|rv|gas|fuel|diesel|express|dealer))",
-        "^petro($| (stopping|travel|trucks?|diesel))",
-    ])
-});
 static ALTERNATIVE_FUEL: NamePattern = LazyLock::new(|| {
     compile_name_pattern(&[
         "[a-z]*cng|lng|natural gas|hydrogen|charging|supercharger|alternative energy",
@@ -39,13 +30,6 @@ pub struct FuelService {
     pub has_diesel: bool,
     pub has_propane: bool,
     pub unavailable_fuel_types: Vec<FuelType>,
-}
-
-pub fn has_truck_stop_name(tags: Tags, normalized_name: &str) -> bool {
-    TRUCK_STOP.is_match(normalized_name)
-        || tags
-            .get("brand")
-            .is_some_and(|brand| TRUCK_STOP.is_match(&normalize_name(brand)))
 }
 
 pub fn parse_fuel_service(tags: Tags, normalized_name: &str) -> FuelService {

@@ -9,6 +9,7 @@ mod name;
 mod tags;
 #[cfg(test)]
 mod tests;
+mod truck_stops;
 mod usability;
 
 use super::model::{PlaceDetails, PlaceSummary};
@@ -29,7 +30,7 @@ const COORDINATE_DECIMAL_COUNT: i32 = 7;
 /// of a way or relation is the center of its bounding box.
 pub fn parse_place(id: PlaceId, coordinate: Coordinate, tags: &[(&str, &str)]) -> Option<Place> {
     let tags = Tags(tags);
-    let normalized_name = normalize_name(tags.get_all(&name::NAME_KEYS).next().unwrap_or_default());
+    let normalized_name = normalize_name(name::find_name(tags).unwrap_or_default());
     let feature = classify_feature(tags, &normalized_name)?;
     if !usability::is_usable(feature, tags, &normalized_name) {
         return None;

@@ -7,9 +7,8 @@ use regex::Regex;
 
 use super::feature::Feature;
 use super::tags::Tags;
+use super::truck_stops::find_truck_stop_chain;
 use crate::places::model::{NameQuality, PlaceIdentity};
-
-pub const NAME_KEYS: [&str; 3] = ["name", "brand", "operator"];
 
 pub type NamePattern = LazyLock<Regex>;
 
@@ -36,6 +35,22 @@ static FUEL_SECTION: NamePattern = LazyLock::new(|| {
 });
 static SITE_NUMBER: NamePattern =
     LazyLock::new(|| compile_name_pattern(&["^[a-z]{0,2} ?[0-9]+[a-z]?$", "^[a-z]$"]));
+static RV: NamePattern = LazyLock::new(|| compile_name_pattern(&["rvs?|koa"]));
+
+/// Falls back from `name` to `brand`, then `operator`. The brand also fixes a name's case.
+pub fn find_name(tags: Tags<'_>) -> Option<&str> {
+    let is_phone_number = |name: &&str| name.starts_with('+');
+    let name = tags
+        .get_all(&["name", "brand", "operator"])
+        .find(|name| !is_phone_number(name))?;
+    tags.get("brand")
+        .filter(|brand| brand.eq_ignore_ascii_case(name))
+        .or(Some(name))
+}
+
+pub fn has_rv_name(normalized_name: &str) -> bool {
+    RV.is_match(normalized_name)
+}
 
 /// Lowercases `name` and reduces its punctuation to single spaces: "Love's R.V." is "loves rv".
 pub fn normalize_name(name: &str) -> String {
@@ -48,7 +63,7 @@ pub fn normalize_name(name: &str) -> String {
 }
 
 pub fn build_display_name(feature: Feature, tags: Tags, normalized_name: &str) -> String {
-    match (tags.get_all(&NAME_KEYS).next(), feature) {
+    match (find_name(tags), feature) {
         (Some(name), Feature::Campground | Feature::RvPark)
             if SITE_NUMBER.is_match(normalized_name) =>
         {
@@ -88,12 +103,14 @@ pub fn build_identity(feature: Feature, tags: Tags, normalized_name: &str) -> Pl
     } else {
         NameQuality::Specific
     };
-    let business_name = match (feature, tags.get("brand")) {
-        (Feature::Retailer { brand }, _) | (Feature::Station, Some(brand)) => {
-            remove_generic_words(&normalize_name(brand))
-        }
-        _ => specific_words,
+    let brand = match feature {
+        Feature::Retailer { brand } => Some(brand),
+        Feature::Station => find_truck_stop_chain(tags, normalized_name).or(tags.get("brand")),
+        _ => None,
     };
+    let business_name = brand.map_or(specific_words, |brand| {
+        remove_generic_words(&normalize_name(brand))
+    });
     PlaceIdentity {
         name_quality,
         normalized_name: normalized_name.into(),

@@ -4,7 +4,7 @@
 use std::sync::LazyLock;
 
 use super::feature::Feature;
-use super::name::{NamePattern, compile_name_pattern};
+use super::name::{NamePattern, compile_name_pattern, has_rv_name};
 use super::tags::Tags;
 use crate::places::model::{NameQuality, PlaceCaveat, PlaceIdentity};
 
@@ -39,7 +39,6 @@ static TENT_OR_BACKCOUNTRY_CAMP: NamePattern = LazyLock::new(|| {
         "(tents?|canoe) (only|camp|camping|campground|(camp)?sites?|area|loop)",
     ])
 });
-static RV: NamePattern = LazyLock::new(|| compile_name_pattern(&["rvs?|koa"]));
 static RESIDENTIAL_PARK: NamePattern =
     LazyLock::new(|| compile_name_pattern(&["mobile|manufactured|home park|mhp|estates"]));
 static UNDEVELOPED_OR_SPECIAL_CAMP: NamePattern = LazyLock::new(|| {
@@ -98,10 +97,10 @@ fn is_usable_camp(feature: Feature, tags: Tags, normalized_name: &str) -> bool {
             .any(|key| tags.has_value(key, &["only"]))
         || (GROUP_CAMP.is_match(normalized_name)
             && !tags.is_no("group_only")
-            && !RV.is_match(normalized_name));
+            && !has_rv_name(normalized_name));
     let is_named_for_tents = feature == Feature::Campground
         && TENT_OR_BACKCOUNTRY_CAMP.is_match(normalized_name)
-        && !RV.is_match(normalized_name);
+        && !has_rv_name(normalized_name);
     let excludes_rvs = tags.is_no("caravans")
         || tags.is_no("motorhome")
         || tags.is_no("capacity:caravans")
@@ -119,6 +118,7 @@ fn is_public_road_station(tags: Tags, normalized_name: &str) -> bool {
         || BOAT_OR_AIRCRAFT_FUEL.is_match(normalized_name);
     !is_for_boats_or_aircraft
         && !tags.is_no("motor_vehicle")
+        && !tags.has_value("tourism", &["museum"])
         && !GOVERNMENT_DEPOT.is_match(normalized_name)
 }
 
@@ -141,7 +141,7 @@ pub fn find_caveat(feature: Feature, tags: Tags, identity: &PlaceIdentity) -> Op
         }
         Feature::Campground | Feature::RvPark => {
             let is_confirmed =
-                is_tagged_for_rvs(tags) || tags.is_affirmed("power_supply") || RV.is_match(name);
+                is_tagged_for_rvs(tags) || tags.is_affirmed("power_supply") || has_rv_name(name);
             let is_undeveloped = feature == Feature::Campground
                 && (identity.name_quality <= NameQuality::Generic
                     || UNDEVELOPED_OR_SPECIAL_CAMP.is_match(name));

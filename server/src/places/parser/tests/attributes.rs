@@ -7,6 +7,8 @@ fn name_falls_back_to_brand_then_operator() {
         ("name= Pine  RV |brand=KOA", "Pine RV"),
         ("brand=KOA|operator=Pine LLC", "KOA"),
         ("name=|operator=US Forest Service", "US Forest Service"),
+        ("name=koa|brand=KOA", "KOA"),
+        ("name=+19285550100|brand=KOA", "KOA"),
         ("fee=no", "Unnamed campground"),
         ("name=101", "Campsite 101"),
     ] {

@@ -19,6 +19,14 @@ fn classifies_each_kind_of_place() {
             "highway=services|name=Towpath Service Plaza",
             PlaceKind::OvernightOther,
         ),
+        (
+            "tourism=caravan_site|name=Loves' # 278 - Joseph City",
+            PlaceKind::Fuel,
+        ),
+        (
+            "tourism=caravan_site|name=Love's RV Hookup",
+            PlaceKind::RvPark,
+        ),
         ("highway=rest_area", PlaceKind::OvernightOther),
     ] {
         assert_eq!(
@@ -124,6 +132,7 @@ fn omits_fuel_that_is_not_for_the_traveling_public() {
             "name=Shell|waterway=fuel",
             "name=Shell|fuel=Avgas",
             "name=Cedar Point Marina",
+            "name=Texaco|tourism=museum",
             "name=Phillips 66 Aviation Fuel",
             "operator=Parsippany Board of Education",
             "name=Marathon (Closed)",
