@@ -59,9 +59,9 @@ pub struct Config {
     /// Contact in the User-Agent of outbound requests. Defaults to the address of MAIL_FROM.
     #[arg(long, env)]
     pub operator_contact: Option<String>,
-    /// Origin that may send cross-origin requests.
-    #[arg(long, env, value_parser = parse_origin)]
-    pub cors_allowed_origin: Option<HeaderValue>,
+    /// Comma-separated origins that may send cross-origin requests.
+    #[arg(long, env, value_delimiter = ',', value_parser = parse_origin)]
+    pub cors_allowed_origin: Option<Vec<HeaderValue>>,
 }
 
 fn parse_url(text: &str, schemes: [&str; 2]) -> anyhow::Result<Url> {

@@ -7,7 +7,8 @@ use apalis_postgres::PostgresStorage;
 use sqlx::postgres::PgPoolOptions;
 use sqlx::{Connection, PgConnection, PgPool};
 
-const MAX_CONNECTION_COUNT: u32 = 16;
+/// The event listener and each job queue hold one for `LISTEN`.
+const MAX_CONNECTION_COUNT: u32 = 20;
 /// Short enough that a request gets its 503 before the app's own 10 s timeout.
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(5);
 const STARTUP_TIMEOUT: Duration = Duration::from_secs(15);

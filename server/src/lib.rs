@@ -15,6 +15,7 @@ pub mod rigs;
 pub mod routing;
 pub mod state;
 pub mod stops;
+pub mod sync;
 pub mod trips;
 pub mod units;
 pub mod weather;

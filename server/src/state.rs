@@ -5,6 +5,7 @@ use std::sync::Arc;
 use sqlx::PgPool;
 use tokio_util::sync::CancellationToken;
 
+use crate::auth::Mailer;
 use crate::config::Config;
 use crate::events::EventBus;
 use crate::http::{RateLimiter, build_http_client};
@@ -12,6 +13,7 @@ use crate::places::PlaceStore;
 use crate::restrictions::RestrictionStore;
 use crate::routing::{RouteStore, RouterClient};
 use crate::stops::StopCache;
+use crate::weather::WeatherService;
 
 pub type AppState = Arc<AppContext>;
 
@@ -29,6 +31,8 @@ pub struct AppContext {
     pub restrictions: RestrictionStore,
     pub places: PlaceStore,
     pub stops: StopCache,
+    pub weather: WeatherService,
+    pub mailer: Mailer,
 }
 
 impl AppContext {
@@ -43,6 +47,12 @@ impl AppContext {
             restrictions: RestrictionStore::new(pool.clone()),
             places: PlaceStore::new(pool.clone()),
             stops: StopCache::default(),
+            weather: WeatherService::new(
+                pool.clone(),
+                http_client.clone(),
+                config.weather_url.clone(),
+            ),
+            mailer: Mailer::new(&config)?,
             config,
             pool,
             http_client,

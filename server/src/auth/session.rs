@@ -9,6 +9,7 @@ use sha2::{Digest, Sha256};
 use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
+use crate::events::publish_revocation;
 use crate::http::{ApiError, ApiResult, RateLimitKey};
 use crate::state::AppState;
 
@@ -17,7 +18,8 @@ pub const BEARER_SUBPROTOCOL: &str = "bearer";
 
 const TOKEN_BYTE_COUNT: usize = 32;
 /// Counted from the last use. It is over a year because many rigs leave storage once a year.
-const SESSION_LIFETIME: TimeDelta = TimeDelta::days(400);
+pub const SESSION_LIFETIME_DAYS: i32 = 400;
+const SESSION_LIFETIME: TimeDelta = TimeDelta::days(SESSION_LIFETIME_DAYS as i64);
 const RENEWAL_INTERVAL: TimeDelta = TimeDelta::days(1);
 
 /// The authenticated caller. Extracting it also applies the account's rate limit.
@@ -71,6 +73,18 @@ pub async fn create_session(
     .execute(connection)
     .await?;
     Ok(token)
+}
+
+pub async fn revoke_session(pool: &PgPool, session: &Session) -> sqlx::Result<()> {
+    let mut transaction = pool.begin().await?;
+    sqlx::query!(
+        "delete from sessions where token_hash = $1",
+        session.token_hash
+    )
+    .execute(&mut *transaction)
+    .await?;
+    publish_revocation(&mut *transaction, session.account_id).await?;
+    transaction.commit().await
 }
 
 pub async fn find_request_session(

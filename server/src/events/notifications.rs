@@ -92,10 +92,11 @@ async fn connect_listener(pool: &PgPool) -> sqlx::Result<PgListener> {
 
 async fn reconnect_listener(pool: &PgPool) -> PgListener {
     loop {
+        // Waiting first keeps an unstable connection from making clients refetch in a loop.
+        tokio::time::sleep(RECONNECT_DELAY).await;
         match connect_listener(pool).await {
             Ok(listener) => return listener,
             Err(error) => tracing::warn!(%error, "event listener cannot reconnect"),
         }
-        tokio::time::sleep(RECONNECT_DELAY).await;
     }
 }

@@ -17,7 +17,7 @@ pub type ApiResult<T> = Result<T, ApiError>;
 
 #[derive(Clone, Debug, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-pub(super) struct ErrorBody {
+pub struct ErrorBody {
     /// Stable identifier of the failure.
     code: &'static str,
     /// Text for the driver.

@@ -19,6 +19,8 @@ use serde_json::Value;
 use super::{ApiError, ApiResult};
 
 const ENCODED_NUL: &str = "%00";
+/// Keeps the response to a large, invalid body small.
+const MAX_FIELD_ERROR_COUNT: usize = 100;
 
 pub struct ValidJson<T>(pub T);
 
@@ -27,6 +29,27 @@ where
     T: DeserializeOwned + Validate<Context = ()>,
     S: Send + Sync,
 {
+    type Rejection = ApiError;
+
+    async fn from_request(request: Request, state: &S) -> ApiResult<Self> {
+        JsonObject::from_request(request, state)
+            .await?
+            .parse()
+            .map(Self)
+    }
+}
+
+/// A body that holds the fields of several types. Parsing each type separately keeps the paths of
+/// field errors, which `#[serde(flatten)]` loses.
+pub struct JsonObject(Value);
+
+impl JsonObject {
+    pub fn parse<T: DeserializeOwned + Validate<Context = ()>>(&self) -> ApiResult<T> {
+        parse_input(&self.0)
+    }
+}
+
+impl<S: Send + Sync> FromRequest<S> for JsonObject {
     type Rejection = ApiError;
 
     async fn from_request(request: Request, state: &S) -> ApiResult<Self> {
@@ -39,7 +62,7 @@ where
         if contains_nul(&body) {
             return Err(build_nul_error());
         }
-        parse_input(body).map(Self)
+        Ok(Self(body))
     }
 }
 
@@ -143,7 +166,7 @@ fn convert_validation_report(report: garde::Report) -> ApiError {
         .map(|(_, error)| error.message())
         .unique()
         .join(" ");
-    report.iter().fold(
+    report.iter().take(MAX_FIELD_ERROR_COUNT).fold(
         ApiError::unprocessable("invalid_input", summary),
         |api_error, (path, error)| {
             api_error.with_field_error(format_field_path(path), error.message())

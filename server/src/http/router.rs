@@ -18,10 +18,10 @@ use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
 use super::extract::build_unknown_path_error;
-use super::{ApiError, health, openapi};
+use super::{ApiError, health, openapi, pages};
 use crate::auth::Session;
 use crate::state::AppState;
-use crate::{auth, events, places, routing, stops};
+use crate::{auth, events, geocoding, places, rigs, routing, stops, trips, weather};
 
 const MAX_BODY_BYTES: usize = 2 * 1024 * 1024;
 const CORS_PREFLIGHT_MAX_AGE: Duration = Duration::from_hours(2);
@@ -32,10 +32,15 @@ fn build_public_endpoints() -> OpenApiRouter<AppState> {
 
 fn build_authenticated_endpoints() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
+        .merge(auth::build_router())
         .merge(events::build_router())
+        .merge(geocoding::build_router())
         .merge(places::build_router())
+        .merge(rigs::build_router())
         .merge(routing::build_router())
         .merge(stops::build_router())
+        .merge(trips::build_router())
+        .merge(weather::build_router())
 }
 
 pub fn build_openapi() -> utoipa::openapi::OpenApi {
@@ -48,6 +53,7 @@ pub fn build_app(state: &AppState) -> Router {
         .route_layer(from_extractor_with_state::<Session, _>(state.clone()))
         .merge(build_public_endpoints());
     let app = Router::from(endpoints)
+        .merge(pages::build_router())
         .fallback(async || build_unknown_path_error())
         .method_not_allowed_fallback(reject_method)
         .layer(DefaultBodyLimit::max(MAX_BODY_BYTES))
@@ -60,7 +66,7 @@ pub fn build_app(state: &AppState) -> Router {
         )
         .with_state(state.clone());
     match &state.config.cors_allowed_origin {
-        Some(origin) => app.layer(build_cors_layer(origin.clone())),
+        Some(origins) => app.layer(build_cors_layer(origins.clone())),
         None => app,
     }
 }
@@ -102,9 +108,9 @@ fn build_compression_layer() -> CompressionLayer<SizeAbove> {
         .compress_when(SizeAbove::new(1024))
 }
 
-fn build_cors_layer(origin: HeaderValue) -> CorsLayer {
+fn build_cors_layer(origins: Vec<HeaderValue>) -> CorsLayer {
     CorsLayer::new()
-        .allow_origin([origin])
+        .allow_origin(origins)
         .allow_methods([Method::GET, Method::POST, Method::PUT, Method::DELETE])
         .allow_headers([header::AUTHORIZATION, header::CONTENT_TYPE])
         .expose_headers([header::RETRY_AFTER])

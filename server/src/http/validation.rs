@@ -2,7 +2,11 @@
 
 use std::ops::RangeInclusive;
 
+use chrono::DateTime;
+
 const MAX_NAME_CHARACTER_COUNT: usize = 200;
+const MAX_ID_CHARACTER_COUNT: usize = 64;
+const MAX_TIMESTAMP_LENGTH: usize = "2026-01-01T00:00:00.000000000+00:00".len();
 
 /// Fails with `message` unless `is_valid`.
 pub fn check_condition(is_valid: bool, message: &'static str) -> garde::Result {
@@ -47,4 +51,21 @@ pub fn check_name(name: &str, _context: &()) -> garde::Result {
         name.chars().count() <= MAX_NAME_CHARACTER_COUNT,
         "Use 200 characters or fewer.",
     )
+}
+
+/// For an ID that a phone generates.
+pub fn check_id(id: &str, _context: &()) -> garde::Result {
+    check_condition(
+        (1..=MAX_ID_CHARACTER_COUNT).contains(&id.chars().count()),
+        "Use 1 to 64 characters.",
+    )
+}
+
+/// For an RFC 3339 timestamp that is kept as text, so that a phone reads back what it wrote.
+pub fn check_timestamp(text: &str, _context: &()) -> garde::Result {
+    // chrono also accepts a space in place of the `T`, which not every client can parse.
+    let is_valid = text.len() <= MAX_TIMESTAMP_LENGTH
+        && !text.contains(' ')
+        && DateTime::parse_from_rfc3339(text).is_ok();
+    check_condition(is_valid, "This date isn't valid.")
 }

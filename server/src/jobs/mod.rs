@@ -1,5 +1,6 @@
 //! Background jobs, queued in PostgreSQL and run by apalis workers on every replica.
 
+mod purge;
 mod queue;
 mod worker;
 
@@ -10,6 +11,7 @@ use serde::de::DeserializeOwned;
 
 use crate::state::AppState;
 use crate::{places, stops};
+pub use purge::PurgeJob;
 pub use queue::{enqueue_jobs, has_failed_jobs};
 pub use worker::{register_worker, supervise_workers};
 
@@ -54,5 +56,9 @@ pub async fn run_workers(state: &AppState) {
     tokio::join!(
         supervise_workers(places::register_workers, state),
         supervise_workers(stops::register_workers, state),
+        supervise_workers(register_worker::<PurgeJob>, state),
+        state
+            .shutdown
+            .run_until_cancelled(purge::schedule_purges(state)),
     );
 }

@@ -120,6 +120,25 @@ pub(super) async fn pause_queue(
     Ok(())
 }
 
+/// Deletes finished jobs and stopped workers. They stay for a day, for diagnosis.
+pub(super) async fn purge_finished_jobs(pool: &PgPool) -> sqlx::Result<()> {
+    sqlx::query!(
+        "delete from apalis.jobs
+         where done_at < now() - interval '1 day'
+             and (status in ('Done', 'Killed') or status = 'Failed' and attempts >= max_attempts)"
+    )
+    .execute(pool)
+    .await?;
+    sqlx::query!(
+        "delete from apalis.workers
+         where last_seen < now() - interval '1 day'
+             and not exists (select from apalis.jobs where lock_by = workers.id)"
+    )
+    .execute(pool)
+    .await?;
+    Ok(())
+}
+
 fn build_keys<J: Job>(jobs: &[J]) -> Vec<String> {
     jobs.iter().map(J::build_idempotency_key).collect()
 }

@@ -76,7 +76,7 @@ pub fn check_weight(weight_lb: &f64, _context: &()) -> garde::Result {
     )
 }
 
-pub fn check_fuel_range(range_mi: &f64, _context: &()) -> garde::Result {
+fn check_fuel_range(range_mi: &f64, _context: &()) -> garde::Result {
     check_condition(
         (1.0..=5000.0).contains(range_mi),
         "Enter a range from 1 to 5,000 mi.",

@@ -2,10 +2,12 @@ use std::net::{SocketAddr, TcpListener};
 use std::num::NonZeroU32;
 use std::sync::Arc;
 
-use axum_test::TestServer;
+use axum::http::StatusCode;
+use axum_test::{TestRequest, TestServer};
 use pullthru_server::config::Config;
 use pullthru_server::state::{AppContext, AppState};
 use pullthru_server::{database, events, http, jobs};
+use serde_json::json;
 use tracing_subscriber::EnvFilter;
 use wiremock::MockServer;
 
@@ -63,6 +65,40 @@ impl TestApp {
 
     pub async fn create_guest_client(&self) -> TestClient {
         TestClient::from_session_response(&self.server, &self.server.post("/auth/guest").await)
+    }
+
+    pub async fn create_signed_in_client(&self, email: &str) -> TestClient {
+        let code = self.request_code(email).await;
+        TestClient::from_session_response(&self.server, &self.verify_code(email, &code).await)
+    }
+
+    /// Signs in with the token of `client` attached, as a phone does.
+    pub async fn sign_in_from(&self, client: &TestClient, email: &str) -> TestClient {
+        let code = self.request_code(email).await;
+        let request = self
+            .verify_code(email, &code)
+            .authorization_bearer(&client.token);
+        TestClient::from_session_response(&self.server, &request.await)
+    }
+
+    /// Returns the code that the mail relay received.
+    pub async fn request_code(&self, email: &str) -> String {
+        self.post_code_request(email)
+            .await
+            .assert_status(StatusCode::NO_CONTENT);
+        self.smtp.read_last_code()
+    }
+
+    pub fn post_code_request(&self, email: &str) -> TestRequest {
+        self.server
+            .post("/auth/code")
+            .json(&json!({"email": email}))
+    }
+
+    pub fn verify_code(&self, email: &str, code: &str) -> TestRequest {
+        self.server
+            .post("/auth/verify")
+            .json(&json!({"email": email, "code": code}))
     }
 
     /// Returns a client that sends the session of `client` to this replica.

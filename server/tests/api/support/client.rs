@@ -1,9 +1,11 @@
 use std::sync::Arc;
 
 use axum::http::StatusCode;
-use axum_test::{TestRequest, TestResponse, TestServer, TestWebSocket};
+use axum_test::{TestRequest, TestResponse, TestServer, TestWebSocket, WsMessage};
 use serde_json::Value;
 use uuid::Uuid;
+
+use super::wait_for;
 
 /// Sends requests with the bearer token of one session.
 #[derive(Clone)]
@@ -40,6 +42,24 @@ impl TestClient {
         self.server.delete(path).authorization_bearer(&self.token)
     }
 
+    /// Expects a 200, and returns its body.
+    pub async fn get_json(&self, path: &str) -> Value {
+        self.get(path).expect_success().await.json()
+    }
+
+    /// Expects a 200, and returns its body.
+    pub async fn put_json(&self, path: &str, body: &Value) -> Value {
+        self.put(path).json(body).expect_success().await.json()
+    }
+
+    pub async fn list_trip_titles(&self) -> Vec<String> {
+        let list = self.get_json("/trips").await;
+        let trips = list["trips"].as_array().unwrap().iter();
+        trips
+            .map(|trip| trip["title"].as_str().unwrap().to_owned())
+            .collect()
+    }
+
     pub async fn connect_events(&self) -> TestWebSocket {
         let response = self
             .server
@@ -49,4 +69,27 @@ impl TestClient {
         response.assert_status(StatusCode::SWITCHING_PROTOCOLS);
         response.into_websocket().await
     }
+}
+
+pub async fn receive_event(socket: &mut TestWebSocket) -> Value {
+    serde_json::from_str(receive_message(socket).await.to_text().unwrap()).unwrap()
+}
+
+pub async fn receive_close_code(socket: &mut TestWebSocket) -> u16 {
+    match receive_message(socket).await {
+        WsMessage::Close(Some(frame)) => frame.code.into(),
+        message => panic!("expected a close frame, received {message:?}"),
+    }
+}
+
+async fn receive_message(socket: &mut TestWebSocket) -> WsMessage {
+    wait_for("a WebSocket message other than a ping", async {
+        loop {
+            let message = socket.receive_message().await;
+            if !message.is_ping() {
+                return message;
+            }
+        }
+    })
+    .await
 }
