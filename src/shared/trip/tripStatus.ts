@@ -1,5 +1,6 @@
 import type { Rig, Route, Trip, Waypoint } from '../api/types';
 import { encodePolyline, getPointAtMile, getRouteLine } from '../geometry/routeLine';
+import { countReachedWaypoints } from './waypoints';
 
 const OUTLINE_POINT_COUNT = 48;
 const ROUTING_RIG_FIELDS = ['heightIn', 'lengthFt', 'widthIn', 'weightLb', 'isTowing'] as const;
@@ -24,6 +25,11 @@ export function restartTrip(trip: Trip): Trip {
 /** Restarts a completed trip. Any other trip keeps its progress. */
 export function reopenTrip(trip: Trip): Trip {
   return trip.status === 'completed' ? restartTrip(trip) : trip;
+}
+
+/** The number of stops, the origin excluded, that the next drive skips. */
+export function countReachedStops(trip: Trip): number {
+  return Math.max(0, countReachedWaypoints(reopenTrip(trip).waypoints) - 1);
 }
 
 /** Removes the route and keeps each waypoint's `arrivedAt`. */

@@ -49,10 +49,14 @@ function renumberWaypoints(waypoints: Waypoint[]): Waypoint[] {
   return waypoints.map((waypoint, order) => ({ ...waypoint, order }));
 }
 
+/** Reserves room for both endpoints. */
+export function canAddStop(waypoints: Waypoint[]): boolean {
+  return waypoints.filter((waypoint) => !isEndpoint(waypoint)).length < MAX_WAYPOINT_COUNT - 2;
+}
+
 /** Inserts at `index`, or after the reached waypoints if that is later. Throws `UserFacingError` at the limit. */
 export function insertWaypoint(waypoints: Waypoint[], waypoint: Waypoint, index: number): Waypoint[] {
-  const intermediateCount = waypoints.filter((other) => !isEndpoint(other)).length;
-  if (!isEndpoint(waypoint) && intermediateCount >= MAX_WAYPOINT_COUNT - 2) {
+  if (!isEndpoint(waypoint) && !canAddStop(waypoints)) {
     throw new UserFacingError(t('common.waypointLimit', { limit: MAX_WAYPOINT_COUNT }));
   }
   const insertionIndex = Math.max(index, countReachedWaypoints(waypoints));

@@ -15,10 +15,24 @@ import {
   type WaypointLocation,
 } from '../../shared/trip/waypoints';
 import { requireRig } from '../rig/rigStore';
-import { requireTrip, saveTrip, updateTrip, useTripStore } from './tripStore';
+import { deleteTrip, getTrip, requireTrip, saveTrip, updateTrip, useTripStore } from './tripStore';
+
+/** A new trip in which the driver has entered nothing. Lists omit it. */
+export function isBlankTrip({ title, waypoints }: Trip): boolean {
+  return waypoints.length === 0 && title.trim() === '';
+}
+
+export function deleteTripIfBlank(tripId: string): void {
+  const trip = getTrip(tripId);
+  if (trip && isBlankTrip(trip)) {
+    deleteTrip(tripId);
+  }
+}
 
 /** Saves a new draft. Throws `UserFacingError` at the trip limit. */
 export function createTrip({ destination }: { destination?: PlaceSummary } = {}): Trip {
+  // A blank trip remains when the app is closed with its editor open.
+  [...useTripStore.getState().tripsById.keys()].forEach(deleteTripIfBlank);
   if (useTripStore.getState().tripsById.size >= MAX_TRIP_COUNT) {
     throw new UserFacingError(t('trips.errors.tripLimit', { limit: MAX_TRIP_COUNT }));
   }

@@ -15,17 +15,17 @@ export function selectRoutingRig(rig: Rig): Rig {
   return { heightIn, lengthFt, widthIn, weightLb, fuelType, rangeMi, units, isTowing };
 }
 
-function buildRouteRequest({ waypoints, avoidedRoads }: RouteInputs): RouteRequest {
+function buildRouteRequest({ waypoints, avoidedRoads }: RouteInputs, rig: Rig): RouteRequest {
   return {
-    rig: selectRoutingRig(requireRig()),
+    rig: selectRoutingRig(rig),
     waypoints: waypoints.map(({ lat, lon, placeId }) => ({ lat, lon, placeId })),
     avoidedRoads,
   };
 }
 
 /** Equal for two trips exactly when they need the same route request. */
-export function getRouteRequestKey(inputs: RouteInputs): string {
-  return JSON.stringify(buildRouteRequest(inputs));
+export function getRouteRequestKey(inputs: RouteInputs, rig: Rig = requireRig()): string {
+  return JSON.stringify(buildRouteRequest(inputs, rig));
 }
 
 async function postRoute(request: RouteRequest): Promise<Route> {
@@ -46,7 +46,7 @@ async function planRoute(inputs: RouteInputs): Promise<{ route: Route; rig: Rig 
   if (!origin || !destination) {
     throw new UserFacingError(t('trips.errors.missingEndpoint'));
   }
-  const request = buildRouteRequest(inputs);
+  const request = buildRouteRequest(inputs, requireRig());
   return { route: await postRoute(request), rig: request.rig };
 }
 
