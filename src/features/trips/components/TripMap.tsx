@@ -2,13 +2,13 @@ import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import type { Coordinate, Route, Waypoint } from '../../../shared/api/types';
 import type { IconName } from '../../../shared/components/Icon';
 import { getBounds, getBoundsAround, type Bounds } from '../../../shared/geometry/bounds';
-import { getRouteLine, sliceRouteLine } from '../../../shared/geometry/routeLine';
-import { AppMap, ROUTE_LINE_WIDTH } from '../../../shared/map/AppMap';
+import { getRouteLine } from '../../../shared/geometry/routeLine';
+import { AppMap } from '../../../shared/map/AppMap';
 import { MapPin } from '../../../shared/map/MapPin';
 import { useMapToolbarBottom } from '../../../shared/map/MapToolbar';
+import { buildRouteLines } from '../../../shared/map/routeLines';
 import { buildWaypointMarker } from '../../../shared/map/WaypointPin';
-import type { MapHandle, MapLine, MapMarker } from '../../../shared/services/map';
-import { colors } from '../../../shared/theme';
+import type { MapHandle, MapMarker } from '../../../shared/services/map';
 import type { FuelGap } from '../../../shared/trip/fuelGaps';
 
 const HIGHLIGHT_RADIUS_M = 400;
@@ -46,20 +46,6 @@ function getVisibleBounds({ waypoints, route, highlight }: TripMapProps): Bounds
   return waypoints.length === 1 ? getBoundsAround(waypoints[0], SINGLE_WAYPOINT_RADIUS_M) : getBounds(waypoints);
 }
 
-function buildLines(route: Route, fuelGaps: FuelGap[]): MapLine[] {
-  const line = getRouteLine(route);
-  return [
-    { id: 'route', coordinates: line.points, color: colors.accent, width: ROUTE_LINE_WIDTH },
-    ...fuelGaps.map((gap) => ({
-      id: `gap:${gap.startMile}`,
-      coordinates: sliceRouteLine(line, gap.startMile, gap.endMile),
-      color: colors.warning,
-      width: ROUTE_LINE_WIDTH,
-      isDashed: true,
-    })),
-  ];
-}
-
 function buildHighlightMarker({ id, title, icon, coordinate, locationIndex = 0 }: MapHighlight): MapMarker {
   return {
     id: `${id}:${locationIndex}`,
@@ -74,7 +60,7 @@ export function TripMap(props: TripMapProps): ReactElement {
   const { waypoints, route, fuelGaps, highlight, bottomPadding, isCovered } = props;
   const mapRef = useRef<MapHandle>(null);
   const topPadding = useMapToolbarBottom();
-  const lines = useMemo(() => (route ? buildLines(route, fuelGaps) : []), [route, fuelGaps]);
+  const lines = useMemo(() => (route ? buildRouteLines(route, fuelGaps) : []), [route, fuelGaps]);
   const markers = useMemo(
     () => [...waypoints.map(buildWaypointMarker), ...(highlight ? [buildHighlightMarker(highlight)] : [])],
     [waypoints, highlight],
