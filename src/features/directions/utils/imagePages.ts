@@ -1,0 +1,48 @@
+import { t } from '../../../i18n';
+import { buildCreditRow, type DirectionsSheet, type SheetRow } from './directionsSheet';
+
+export const IMAGE_PAGE_WIDTH = 540;
+/** With its footer, a page is a bitmap of at most about 1,620 × 4,096 px at 3 px per point. */
+const MAX_CONTENT_HEIGHT = 1200;
+const CHARACTERS_PER_LINE = 40;
+const LINE_HEIGHT = 23;
+const MIN_LINE_COUNT = 2;
+const ROW_PADDING = 18;
+
+function estimateHeight(rows: SheetRow[]): number {
+  return rows.reduce((height, { text, details }) => {
+    const lineCount = [text, ...details].reduce((sum, line) => sum + Math.ceil(line.length / CHARACTERS_PER_LINE), 0);
+    return height + Math.max(MIN_LINE_COUNT, lineCount) * LINE_HEIGHT + ROW_PADDING;
+  }, 0);
+}
+
+/** Groups the rows that share a page: a heading with the next row, and a stop with the previous row. */
+function groupRows(rows: SheetRow[]): SheetRow[][] {
+  const groups: SheetRow[][] = [];
+  rows.forEach((row, rowIndex) => {
+    const previousKind = rows[rowIndex - 1]?.kind;
+    if (row.kind === 'stop' || previousKind === 'section' || previousKind === 'leg') {
+      groups[groups.length - 1].push(row);
+    } else {
+      groups.push([row]);
+    }
+  });
+  return groups;
+}
+
+/** Splits the sheet into pages. An image can be forwarded alone, so each has a page number and the credit. */
+export function splitIntoImagePages(sheet: DirectionsSheet): SheetRow[][] {
+  const pages: SheetRow[][] = [];
+  for (const group of groupRows(sheet.rows.filter((row) => row.kind !== 'credit'))) {
+    const lastPage = pages.at(-1);
+    if (lastPage && estimateHeight([...lastPage, ...group]) <= MAX_CONTENT_HEIGHT) {
+      lastPage.push(...group);
+    } else {
+      pages.push(group);
+    }
+  }
+  return pages.map((rows, pageIndex) => {
+    const pageLabel = t('directions.pageNumber', { pageNumber: pageIndex + 1, pageCount: pages.length });
+    return [...rows, { ...buildCreditRow(), details: [pageLabel] }];
+  });
+}
