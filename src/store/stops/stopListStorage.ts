@@ -1,5 +1,6 @@
 import type { Stop, StopCategory, StopList } from '../../shared/api/types';
 import { listKeys, readRecord, removeRecords, writeRecord, type StorageKey } from '../storage';
+import { splitIntoChunks } from './splitIntoChunks';
 
 const KEY_PREFIX = 'account/stops/';
 /** About 200 kB a value. Android cannot read a value above 2 MB. */
@@ -27,15 +28,12 @@ function parseRouteId(key: StorageKey): string {
 export async function writeStopList(routeId: string, category: StopCategory, list: StopList): Promise<void> {
   const { stops, ...status } = list;
   const savedAtMs = Date.now();
-  const pageCount = Math.ceil(stops.length / STOPS_PER_PAGE);
+  const pages = splitIntoChunks(stops, STOPS_PER_PAGE);
   await Promise.all([
-    ...Array.from({ length: pageCount }, (_, pageIndex) =>
-      writeRecord<StoredPage>(buildKey(routeId, category, pageIndex), {
-        savedAtMs,
-        stops: stops.slice(pageIndex * STOPS_PER_PAGE, (pageIndex + 1) * STOPS_PER_PAGE),
-      }),
+    ...pages.map((pageStops, pageIndex) =>
+      writeRecord<StoredPage>(buildKey(routeId, category, pageIndex), { savedAtMs, stops: pageStops }),
     ),
-    writeRecord<StoredHeader>(buildKey(routeId, category, 'header'), { ...status, savedAtMs, pageCount }),
+    writeRecord<StoredHeader>(buildKey(routeId, category, 'header'), { ...status, savedAtMs, pageCount: pages.length }),
   ]);
 }
 
