@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../shared/components/Badge';
 import { Shimmer } from '../../../shared/components/Shimmer';
+import { useIsLargeText } from '../hooks/useFontScale';
 import { useWeatherBadge } from '../hooks/useWeatherBadge';
 import type { PlaceBadge } from '../utils/placeBadges';
 
@@ -20,10 +21,10 @@ export function BadgeList({ badges }: { badges: PlaceBadge[] }): ReactElement | 
   );
 }
 
-/** The weather shares a line that never wraps with at most one short badge, so the height is the same once it loads. */
+/** The weather's line never wraps, so the height is the same once it loads. Only the short Free badge shares it. */
 export function WeatherBadgeList({ placeId, badges }: { placeId: string; badges: PlaceBadge[] }): ReactElement {
   const weatherBadge = useWeatherBadge(placeId);
-  const inlineBadge = badges.find(({ color }) => color !== 'warning');
+  const inlineBadge = useIsLargeText() ? undefined : badges.find(({ color }) => color === 'success');
   return (
     <View style={styles.lines}>
       <View style={styles.line}>

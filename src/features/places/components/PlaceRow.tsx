@@ -52,6 +52,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
   },
   selected: { backgroundColor: colors.surfaceRaised },
-  leading: { minWidth: 68, alignItems: 'center', gap: spacing.xs, paddingTop: 2 },
+  leading: { width: 68, alignItems: 'center', gap: spacing.xs, paddingTop: 2 },
   content: { flex: 1 },
 });

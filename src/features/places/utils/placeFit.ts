@@ -53,6 +53,15 @@ function listRestrictions(place: PlaceSummary, rig: Rig): ListedRestriction[] {
   ].filter((restriction): restriction is ListedRestriction => typeof restriction.value === 'number');
 }
 
+/** For a rig that has changed since the server's check. Values that read the same differ only by unit conversion. */
+export function listExceededRestrictions(place: PlaceSummary, rig: Rig): ListedRestriction[] {
+  return listRestrictions(place, rig).filter(
+    (restriction) =>
+      restriction.value < restriction.rigValue &&
+      formatRestrictionValue(restriction, rig.units) !== formatRigValue(restriction.kind, rig),
+  );
+}
+
 function describeComparisons(restrictions: ListedRestriction[], rig: Rig): string[] {
   return restrictions.map((restriction) =>
     t(`places.fit.comparisons.${restriction.kind}`, {
@@ -65,15 +74,9 @@ function describeComparisons(restrictions: ListedRestriction[], rig: Rig): strin
 /** Words the fit check. A place fits only when it lists a maximum length: an absent value is unknown. */
 export function describePlaceFit(place: PlaceSummary, { block, blockReason }: ServerFitCheck, rig: Rig): PlaceFit {
   const restrictions = listRestrictions(place, rig);
-  // The rig may have grown since the server's check. Values that read the same differ only by unit conversion.
-  const exceededRestrictions = restrictions.filter(
-    (restriction) =>
-      restriction.value < restriction.rigValue &&
-      formatRestrictionValue(restriction, rig.units) !== formatRigValue(restriction.kind, rig),
-  );
   const blockMessage = block
     ? describeBlock(block, rig)
-    : (blockReason ?? describeComparisons(exceededRestrictions, rig).join(' '));
+    : (blockReason ?? describeComparisons(listExceededRestrictions(place, rig), rig).join(' '));
   if (blockMessage !== '') {
     return { status: 'blocked', title: t('places.fit.blocked'), message: blockMessage };
   }

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../../shared/api/connection';
+import type { Waypoint } from '../../../shared/api/types';
+import { Banner } from '../../../shared/components/Banner';
+import { Button } from '../../../shared/components/Button';
+import type { StopAddition } from '../../../shared/trip/stopInsertion';
+import { isEndpoint } from '../../../shared/trip/waypoints';
+import { addStops, removeStop, useIsEditPending } from '../api/stopEdits';
+import { ConnectionHint } from './ConnectionHint';
+
+interface RouteStopActionsProps {
+  tripId: string;
+  addition: StopAddition;
+  /** Set when the stop is in the trip. */
+  waypoint?: Waypoint;
+  isBlocked: boolean;
+}
+
+export function RouteStopActions({ tripId, addition, waypoint, isBlocked }: RouteStopActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const isPending = useIsEditPending(addition.stop.place.id);
+  if (waypoint && isEndpoint(waypoint)) {
+    return (
+      <Banner
+        tone="success"
+        title={t(waypoint.kind === 'origin' ? 'places.trip.isOrigin' : 'places.trip.isDestination')}
+      />
+    );
+  }
+  return (
+    <>
+      <ConnectionHint />
+      {waypoint ? (
+        <Button
+          variant="destructive"
+          label={t('places.trip.remove')}
+          isBusy={isPending}
+          isDisabled={isOffline}
+          onPress={() => void removeStop(tripId, addition.stop, waypoint.id)}
+        />
+      ) : (
+        <Button
+          icon="plus"
+          label={t('places.trip.add')}
+          isBusy={isPending}
+          isDisabled={isOffline || isBlocked}
+          onPress={() => void addStops(tripId, [addition])}
+        />
+      )}
+    </>
+  );
+}
