@@ -1,0 +1,100 @@
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
+import type { PlaceSummary, Route } from '../../../shared/api/types';
+import { containsCoordinate } from '../../../shared/geometry/bounds';
+import { getRouteLine, sliceRouteLine } from '../../../shared/geometry/routeLine';
+import { useDebouncedValue } from '../../../shared/hooks/useDebouncedValue';
+import { AppMap, ROUTE_LINE_WIDTH } from '../../../shared/map/AppMap';
+import { buildWaypointMarker } from '../../../shared/map/WaypointPin';
+import { MapPin } from '../../../shared/map/MapPin';
+import type { EdgeInsets, MapHandle, MapLine, MapMarker, MapViewport } from '../../../shared/services/map';
+import { colors } from '../../../shared/theme';
+import type { FuelGap } from '../../../shared/trip/fuelGaps';
+import { isEndpoint } from '../../../shared/trip/waypoints';
+import { usePlaceMarkers } from '../../places/hooks/usePlaceMarkers';
+import type { StopTab } from '../hooks/useStopTab';
+
+/** The map follows the selection once a scroll has rested on it for this long. */
+const PAN_DEBOUNCE_MS = 150;
+const ADDED_PIN_Z_INDEX = 3;
+
+/** The route as solid lines, with a dashed line in place of each fuel gap. */
+function buildRouteLines(route: Route, gaps: readonly FuelGap[]): MapLine[] {
+  const line = getRouteLine(route);
+  const boundaryMiles = [0, ...gaps.flatMap(({ startMile, endMile }) => [startMile, endMile]), Infinity];
+  return boundaryMiles.slice(1).map((endMile, index) => {
+    const isGap = index % 2 === 1;
+    return {
+      id: `route:${index}`,
+      coordinates: sliceRouteLine(line, boundaryMiles[index], endMile),
+      color: isGap ? colors.warning : colors.accent,
+      width: ROUTE_LINE_WIDTH,
+      isDashed: isGap,
+    };
+  });
+}
+
+function buildWaypointMarkers({ waypoints, stops, revealStop }: StopTab): MapMarker[] {
+  const addedStops = stops.filter((stop) => stop.waypoint);
+  return waypoints.map((waypoint) => {
+    const marker = buildWaypointMarker(waypoint);
+    const stop = addedStops.find((addedStop) => addedStop.waypoint === waypoint);
+    if (stop === undefined || isEndpoint(waypoint)) {
+      return marker;
+    }
+    const content = <MapPin color="success" icon="check-bold" />;
+    return { ...marker, id: `${marker.id}:added`, content, zIndex: ADDED_PIN_Z_INDEX, onPress: () => revealStop(stop) };
+  });
+}
+
+interface StopsMapProps {
+  route: Route;
+  tab: StopTab;
+  padding: Partial<EdgeInsets>;
+  onPinPress: () => void;
+}
+
+export function StopsMap({ route, tab, padding, onPinPress }: StopsMapProps): ReactElement {
+  const { category, stops, gaps, selectedStop, revealStop } = tab;
+  const mapRef = useRef<MapHandle>(null);
+  const [viewport, setViewport] = useState<MapViewport | null>(null);
+  const lines = useMemo(() => buildRouteLines(route, gaps), [route, gaps]);
+  const places = useMemo(() => [...new Map(stops.map(({ place }) => [place.id, place])).values()], [stops]);
+
+  // Pressing the pin of a place that the route passes twice alternates between its passes.
+  const selectNextPass = useCallback(
+    (place: PlaceSummary) => {
+      const passes = stops.filter((stop) => stop.place.id === place.id);
+      revealStop(passes[(passes.findIndex((pass) => pass === selectedStop) + 1) % passes.length]);
+      onPinPress();
+    },
+    [stops, selectedStop, revealStop, onPinPress],
+  );
+  const selectedPlaceId = selectedStop?.place.id ?? null;
+  const placeMarkers = usePlaceMarkers({
+    places,
+    category,
+    viewport,
+    selectedPlaceId,
+    mapRef,
+    onPlacePress: selectNextPass,
+  });
+
+  const panToHiddenPin = useEffectEvent(() => {
+    if (selectedStop && viewport && !containsCoordinate(viewport.bounds, selectedStop.place)) {
+      mapRef.current?.moveCamera({ center: selectedStop.place });
+    }
+  });
+  const restingPlaceId = useDebouncedValue(selectedPlaceId, PAN_DEBOUNCE_MS);
+  useEffect(() => panToHiddenPin(), [restingPlaceId]);
+
+  return (
+    <AppMap
+      ref={mapRef}
+      initialBounds={getRouteLine(route).bounds}
+      padding={padding}
+      lines={lines}
+      markers={[...buildWaypointMarkers(tab), ...placeMarkers]}
+      onViewportChange={setViewport}
+    />
+  );
+}

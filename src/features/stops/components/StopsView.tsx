@@ -1,0 +1,138 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsOffline } from '../../../shared/api/connection';
+import type { StopCategory } from '../../../shared/api/types';
+import { OfflineStrip } from '../../../shared/components/OfflineStrip';
+import { useMapToolbarBottom } from '../../../shared/map/MapToolbar';
+import { sizes, spacing } from '../../../shared/theme';
+import { ConnectionHint } from '../../places/components/ConnectionHint';
+import { useFontScale } from '../../places/hooks/useFontScale';
+import type { PlannedTrip } from '../hooks/useRouteStops';
+import { useStopTab, type StopTab } from '../hooks/useStopTab';
+import { findDayEnds } from '../utils/dayEnds';
+import { CategoryTabs } from './CategoryTabs';
+import { RouteRail } from './RouteRail';
+import { StopListView } from './StopListView';
+import { FuelGapNotice, ListStatusNotice, NoticeFrame, StaleRouteNotice } from './StopNotices';
+import { StopsMap } from './StopsMap';
+import { StopsSheet } from './StopsSheet';
+import { StopsToolbar } from './StopsToolbar';
+
+const COLLAPSED_SHEET_HEIGHT = 180;
+const MIDDLE_SHEET_RATIO = 0.675;
+const MIDDLE_SNAP_INDEX = 1;
+const EXPANDED_SNAP_INDEX = 2;
+
+// Screen sizes in points, divided by the font scale.
+const MIN_WIDTH_FOR_FILTER_LABEL = 385;
+const MIN_HEIGHT_FOR_PINNED_NOTICES = 740;
+const MIN_HEIGHT_FOR_INITIAL_MAP = 600;
+
+interface StopsViewProps {
+  plannedTrip: PlannedTrip;
+  initialCategory: StopCategory;
+  initialMile: number;
+}
+
+export function StopsView({ plannedTrip, initialCategory, initialMile }: StopsViewProps): ReactElement {
+  const { trip, route, rig } = plannedTrip;
+  const isOffline = useIsOffline();
+  const overnightTab = useStopTab(plannedTrip, 'overnight', initialMile);
+  const fuelTab = useStopTab(plannedTrip, 'fuel', initialMile);
+  const tabs = [overnightTab, fuelTab];
+  const [chosenCategory, setChosenCategory] = useState<StopCategory | null>(null);
+  const activeTab = (chosenCategory ?? initialCategory) === 'fuel' ? fuelTab : overnightTab;
+  // Once the driver has switched tabs both lists stay mounted, so that each keeps its scroll position.
+  const mountedTabs = chosenCategory === null ? [activeTab] : tabs;
+  const { waypoints } = overnightTab;
+  const dayEnds = useMemo(
+    () => findDayEnds(route, waypoints, trip.dailyDrivingMaximum),
+    [route, waypoints, trip.dailyDrivingMaximum],
+  );
+
+  const { width, height } = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const fontScale = useFontScale();
+  const [toolbarHeight, setToolbarHeight] = useState(0);
+  const toolbarBottom = useMapToolbarBottom() + Math.max(0, toolbarHeight - sizes.target);
+  const snapPoints = useMemo(
+    () => [COLLAPSED_SHEET_HEIGHT, Math.round(height * MIDDLE_SHEET_RATIO), height - toolbarBottom - spacing.sm],
+    [height, toolbarBottom],
+  );
+  const [snapIndex, setSnapIndex] = useState(
+    height / fontScale < MIN_HEIGHT_FOR_INITIAL_MAP ? EXPANDED_SNAP_INDEX : MIDDLE_SNAP_INDEX,
+  );
+  const areNoticesPinned = height / fontScale >= MIN_HEIGHT_FOR_PINNED_NOTICES;
+
+  const renderNotices = (tab: StopTab): ReactElement => (
+    <>
+      <ListStatusNotice tab={tab} />
+      <FuelGapNotice tab={tab} rig={rig} />
+    </>
+  );
+  const renderListHeader = (tab: StopTab): ReactElement => (
+    <>
+      {isOffline && (
+        <NoticeFrame>
+          <ConnectionHint />
+        </NoticeFrame>
+      )}
+      <StaleRouteNotice {...plannedTrip} />
+      {!areNoticesPinned && renderNotices(tab)}
+    </>
+  );
+
+  return (
+    <View style={styles.container}>
+      <StopsMap
+        route={route}
+        tab={activeTab}
+        padding={{ top: toolbarBottom, bottom: snapPoints[Math.min(snapIndex, MIDDLE_SNAP_INDEX)] }}
+        onPinPress={() => setSnapIndex(MIDDLE_SNAP_INDEX)}
+      />
+      <StopsToolbar
+        plannedTrip={plannedTrip}
+        tab={activeTab}
+        isNarrow={width / fontScale < MIN_WIDTH_FOR_FILTER_LABEL}
+        onLayout={({ nativeEvent }) => setToolbarHeight(nativeEvent.layout.height)}
+      />
+      <StopsSheet
+        snapPoints={snapPoints}
+        index={snapIndex}
+        onChange={(index) => index >= 0 && setSnapIndex(index)}
+        header={
+          <>
+            <CategoryTabs tabs={tabs} activeCategory={activeTab.category} onChange={setChosenCategory} />
+            <RouteRail tab={activeTab} dayEnds={dayEnds} units={rig.units} />
+          </>
+        }
+      >
+        <OfflineStrip />
+        <View style={styles.container}>
+          {mountedTabs.map((tab) => (
+            <View
+              key={tab.category}
+              aria-hidden={tab !== activeTab}
+              style={[StyleSheet.absoluteFill, tab !== activeTab && styles.hidden]}
+            >
+              {areNoticesPinned && renderNotices(tab)}
+              <StopListView
+                {...plannedTrip}
+                tab={tab}
+                dayEnds={dayEnds}
+                header={renderListHeader(tab)}
+                bottomInset={snapPoints[EXPANDED_SNAP_INDEX] - snapPoints[snapIndex] + insets.bottom}
+              />
+            </View>
+          ))}
+        </View>
+      </StopsSheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, overflow: 'hidden' },
+  hidden: { opacity: 0, pointerEvents: 'none', transform: [{ translateX: '-100%' }] },
+});

@@ -1,0 +1,47 @@
+import type { DailyDrivingMaximum, Route, Stop } from '../../../shared/api/types';
+import { getPlaceType, hasHookups, type PlaceType } from '../../places/utils/placeType';
+import { buildDayScale } from '../utils/routeScale';
+import { planStops, type DetourChecks, type PlanInput, type PlanInterval } from './planStops';
+
+/** Where a day must run over, no extra night is suggested just to shorten it by this share of a day. */
+const GAP_TOLERANCE_RATIO = 0.25;
+
+// Costs are in minutes of driving.
+const TYPE_COSTS: Record<PlaceType, number> = {
+  rv_park: 0,
+  campground: 8,
+  truck_stop: 25,
+  fuel: 25,
+  retailer: 30,
+  rest_area: 35,
+};
+const NO_HOOKUPS_COST = 4;
+const NO_PHONE_COST = 4;
+/** The cost of stopping at the very start of a day. It falls to zero at the daily maximum. */
+const SHORT_DAY_COST = 80;
+/** Above 1, so that two slightly short days cost less than one very short day. */
+const SHORT_DAY_EXPONENT = 1.25;
+
+function getOvernightCost({ place }: Stop): number {
+  return (
+    TYPE_COSTS[getPlaceType(place)] + (hasHookups(place) ? 0 : NO_HOOKUPS_COST) + (place.phone ? 0 : NO_PHONE_COST)
+  );
+}
+
+/** The fewest overnight stops that keep every day, detours included, within `maximum`. */
+export function planNights(
+  input: PlanInput & DetourChecks,
+  route: Route,
+  maximum: DailyDrivingMaximum,
+): PlanInterval[] {
+  return planStops(input, {
+    category: 'overnight',
+    scale: buildDayScale(route, maximum),
+    maxEdgeLength: maximum.value,
+    gapTolerance: maximum.value * GAP_TOLERANCE_RATIO,
+    isCandidate: ({ fits }) => fits,
+    isExistingStop: ({ kind }) => kind === 'overnight',
+    getStopCost: getOvernightCost,
+    getEdgeCost: (dayLength) => SHORT_DAY_COST * Math.abs(1 - dayLength / maximum.value) ** SHORT_DAY_EXPONENT,
+  });
+}
