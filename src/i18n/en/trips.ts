@@ -51,6 +51,7 @@ export const trips = {
     driving: 'Driving',
     days_one: 'Day',
     days_other: 'Days',
+    estimatedDayCount: '~{{dayCount}}',
     draftTitle: 'Where to?',
     dimensions: '{{height}} high, {{width}} wide, {{length}} long, {{weight}}',
     willRouteFor: 'We’ll route for {{dimensions}}.',

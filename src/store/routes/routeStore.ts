@@ -1,16 +1,10 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { queryClient } from '../../shared/api/queryClient';
 import type { Route } from '../../shared/api/types';
-import { createPersistedStore } from '../persistedStore';
 import { sendRequest } from '../session/sendRequest';
 import { listKeys, readRecord, removeRecords, writeRecord } from '../storage';
 
 const KEY_PREFIX = 'account/route/';
-
-/** A route that stays in storage although no trip refers to it. */
-export const useRetainedRouteStore = createPersistedStore<{ routeId: string | null }>('account/retained-route', {
-  routeId: null,
-});
 
 export async function downloadRoute(routeId: string): Promise<Route> {
   const route = await sendRequest<Route>({ url: `/routes/${routeId}` });

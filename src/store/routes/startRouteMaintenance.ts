@@ -2,10 +2,10 @@ import { getIsOffline, selectIsOffline, useConnectionStore } from '../../shared/
 import type { Trip } from '../../shared/api/types';
 import type { Unsubscribe } from '../../shared/services/device';
 import { useTripStore } from '../trips/tripStore';
-import { downloadRoute, listStoredRouteIds, removeStoredRoutes, useRetainedRouteStore } from './routeStore';
+import { downloadRoute, listStoredRouteIds, removeStoredRoutes } from './routeStore';
 
-function listRouteIds(owners: Pick<Trip, 'routeId'>[]): string[] {
-  return owners.flatMap(({ routeId }) => routeId ?? []);
+function listRouteIds(trips: Trip[]): string[] {
+  return trips.flatMap(({ routeId }) => routeId ?? []);
 }
 
 function listTrips(): Trip[] {
@@ -13,7 +13,7 @@ function listTrips(): Trip[] {
 }
 
 function getUsedRouteIds(): Set<string> {
-  return new Set(listRouteIds([...listTrips(), useRetainedRouteStore.getState()]));
+  return new Set(listRouteIds(listTrips()));
 }
 
 /** Downloads the routes of trips that another phone planned, and deletes stored routes that are no longer used. */
@@ -23,8 +23,8 @@ export function startRouteMaintenance(): Unsubscribe {
   let lastTask = Promise.resolve();
 
   /** A failed task is repeated by a later trigger or the next launch, and screens report their own loading errors. */
-  function enqueueTask(task: () => Promise<unknown>): void {
-    lastTask = lastTask.then(async () => void (isStopped || (await task().catch(() => undefined))));
+  function enqueueTask(task: () => Promise<void>): void {
+    lastTask = lastTask.then(() => (isStopped ? undefined : task())).catch(() => undefined);
   }
 
   function removeUnusedRoutes(candidateIds: string[]): Promise<void> {
@@ -40,7 +40,7 @@ export function startRouteMaintenance(): Unsubscribe {
     }
   }
 
-  function handleUsageChange(): void {
+  function handleTripChange(): void {
     const previousIds = usedRouteIds;
     usedRouteIds = getUsedRouteIds();
     // Only released routes are candidates: a new route is stored before its trip refers to it.
@@ -53,8 +53,7 @@ export function startRouteMaintenance(): Unsubscribe {
   enqueueTask(async () => removeUnusedRoutes(await listStoredRouteIds()));
   enqueueTask(downloadMissingRoutes);
   const subscriptions = [
-    useTripStore.subscribe(handleUsageChange),
-    useRetainedRouteStore.subscribe(handleUsageChange),
+    useTripStore.subscribe(handleTripChange),
     useConnectionStore.subscribe((state, previousState) => {
       if (selectIsOffline(previousState) && !selectIsOffline(state)) {
         enqueueTask(downloadMissingRoutes);

@@ -5,7 +5,7 @@ import { insertStops, type StopAddition } from '../../shared/trip/stopInsertion'
 import { attachRoute, reopenTrip, type RouteInputs } from '../../shared/trip/tripStatus';
 import { findEndpoints, removeWaypoints } from '../../shared/trip/waypoints';
 import { requireRig } from '../rig/rigStore';
-import { loadRoute, saveRoute, useRetainedRouteStore } from '../routes/routeStore';
+import { loadRoute, saveRoute } from '../routes/routeStore';
 import { sendRequest } from '../session/sendRequest';
 import { getTrip, requireTrip, updateTrip } from './tripStore';
 
@@ -28,26 +28,25 @@ export function getRouteRequestKey(inputs: RouteInputs, rig: Rig = requireRig())
   return JSON.stringify(buildRouteRequest(inputs, rig));
 }
 
-async function postRoute(request: RouteRequest): Promise<Route> {
-  const route = await sendRequest<Route>({ method: 'POST', url: '/route', data: request });
-  await saveRoute(route);
-  return route;
+interface PlannedRoute {
+  route: Route;
+  rig: Rig;
 }
 
-/** Plans a route that belongs to no trip, such as a re-plan while driving. The latest one stays in storage. */
-export async function requestRoute(request: RouteRequest): Promise<Route> {
-  const route = await postRoute(request);
-  useRetainedRouteStore.setState({ routeId: route.routeId });
-  return route;
-}
-
-async function planRoute(inputs: RouteInputs): Promise<{ route: Route; rig: Rig }> {
+async function planRoute(inputs: RouteInputs): Promise<PlannedRoute> {
   const { origin, destination } = findEndpoints(inputs.waypoints);
   if (!origin || !destination) {
     throw new UserFacingError(t('trips.errors.missingEndpoint'));
   }
   const request = buildRouteRequest(inputs, requireRig());
-  return { route: await postRoute(request), rig: request.rig };
+  const route = await sendRequest<Route>({ method: 'POST', url: '/route', data: request });
+  return { route, rig: request.rig };
+}
+
+/** Synchronous, so that no edit can come between a caller's check of `trip` and this update. */
+function savePlannedTrip(trip: Trip, { route, rig }: PlannedRoute): void {
+  void saveRoute(route);
+  updateTrip(trip.id, () => attachRoute(trip, route, rig));
 }
 
 /**
@@ -57,10 +56,10 @@ async function planRoute(inputs: RouteInputs): Promise<{ route: Route; rig: Rig 
 export async function planTrip(tripId: string): Promise<void> {
   const trip = requireTrip(tripId);
   const requestKey = getRouteRequestKey(trip);
-  const { route, rig } = await planRoute(trip);
+  const plannedRoute = await planRoute(trip);
   const currentTrip = getTrip(tripId);
   if (currentTrip?.routeId === trip.routeId && getRouteRequestKey(currentTrip) === requestKey) {
-    updateTrip(tripId, () => attachRoute(currentTrip, route, rig));
+    savePlannedTrip(currentTrip, plannedRoute);
   }
 }
 
@@ -70,7 +69,7 @@ async function replanWithWaypoints(tripId: string, editWaypoints: WaypointEdit):
   const trip = reopenTrip(requireTrip(tripId));
   const requestKey = getRouteRequestKey(trip);
   const editedWaypoints = await editWaypoints(trip);
-  const { route, rig } = await planRoute({ ...trip, waypoints: editedWaypoints });
+  const plannedRoute = await planRoute({ ...trip, waypoints: editedWaypoints });
 
   const currentTrip = reopenTrip(requireTrip(tripId));
   if (getRouteRequestKey(currentTrip) !== requestKey) {
@@ -82,7 +81,7 @@ async function replanWithWaypoints(tripId: string, editWaypoints: WaypointEdit):
     ...waypoint,
     arrivedAt: arrivalsById.get(waypoint.id) ?? null,
   }));
-  updateTrip(tripId, () => attachRoute({ ...currentTrip, waypoints }, route, rig));
+  savePlannedTrip({ ...currentTrip, waypoints }, plannedRoute);
   return { waypointIds: waypoints.map(({ id }) => id).filter((id) => !arrivalsById.has(id)) };
 }
 

@@ -1,20 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { DailyDrivingMaximum, Route, Trip } from '../../../shared/api/types';
+import type { Route, Trip } from '../../../shared/api/types';
 import { ListGroup } from '../../../shared/components/ListGroup';
 import { ListRow } from '../../../shared/components/ListRow';
-import { MINUTES_PER_HOUR } from '../../../shared/format/units';
-import { splitTripIntoDays, type TripDay } from '../../../shared/trip/tripDays';
+import { splitTripIntoDays } from '../../../shared/trip/tripDays';
 import { useUnits } from '../../../store/rig/rigStore';
+import { isLongDay } from '../utils/drivingDays';
 import { formatDrive } from '../utils/tripText';
-
-/** Applies until the driver sets a maximum for the trip. */
-const LONG_DAY_THRESHOLD: DailyDrivingMaximum = { unit: 'hours', value: 8 };
-
-function exceedsMaximum(day: TripDay, { unit, value }: DailyDrivingMaximum): boolean {
-  return (unit === 'hours' ? day.durationMin / MINUTES_PER_HOUR : day.distanceMi) > value;
-}
 
 /** Renders nothing for a trip that takes one ordinary day. */
 export function DayList({ trip, route }: { trip: Trip; route: Route }): ReactElement | null {
@@ -22,7 +15,7 @@ export function DayList({ trip, route }: { trip: Trip; route: Route }): ReactEle
   const navigation = useNavigation();
   const units = useUnits();
   const days = splitTripIntoDays(trip.waypoints, route);
-  const hasLongDay = days.some((day) => exceedsMaximum(day, trip.dailyDrivingMaximum ?? LONG_DAY_THRESHOLD));
+  const hasLongDay = days.some((day) => isLongDay(day, trip.dailyDrivingMaximum));
   if (days.length === 1 && !hasLongDay) {
     return null;
   }

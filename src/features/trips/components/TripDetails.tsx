@@ -16,6 +16,7 @@ import { useTripEditing } from '../hooks/useTripEditing';
 import type { TripPlanning } from '../hooks/useTripPlanning';
 import { formatPlanErrorTitle, isRetryable } from '../utils/planError';
 import { AvoidedRoadList } from './AvoidedRoadList';
+import { BlockedWaypointList } from './BlockedWaypointList';
 import { DayList } from './DayList';
 import { RouteCheckCard } from './RouteCheckCard';
 import type { MapHighlight } from './TripMap';
@@ -66,7 +67,8 @@ export function TripDetails({
           onRetry={isRetryable(planning.error) ? planning.startPlanning : undefined}
         />
       )}
-      <TripSummary trip={trip} rig={rig} />
+      <TripSummary trip={trip} rig={rig} route={route} />
+      <BlockedWaypointList trip={trip} rig={rig} />
       {routeQuery.error && (
         <ErrorCard
           title={t('trips.editor.routeFailed')}

@@ -5,15 +5,16 @@ import { MapSheet } from '../../../shared/map/MapSheet';
 import { sizes } from '../../../shared/theme';
 
 const HANDLE_HEIGHT = 28;
-const COLLAPSED_HEIGHT = 96;
+const COLLAPSED_HEIGHT = 84;
 /** The share of the container that shows the map, below its toolbar, at the middle snap point. */
-const MAP_HEIGHT_RATIO = 0.26;
+const MAP_HEIGHT_RATIOS = { draft: 0.42, planned: 0.26 };
 
 export const MIDDLE_SNAP_INDEX = 1;
 
-export function getSnapPoints(containerHeight: number, toolbarBottom: number): number[] {
+export function getSnapPoints(containerHeight: number, toolbarBottom: number, isDraft: boolean): number[] {
+  const mapHeight = containerHeight * MAP_HEIGHT_RATIOS[isDraft ? 'draft' : 'planned'];
   const availableHeight = containerHeight - toolbarBottom;
-  const middleHeight = Math.max(COLLAPSED_HEIGHT + sizes.target, availableHeight - containerHeight * MAP_HEIGHT_RATIO);
+  const middleHeight = Math.max(COLLAPSED_HEIGHT + sizes.target, availableHeight - mapHeight);
   // The expanded sheet leaves the map's credit visible.
   return [COLLAPSED_HEIGHT, middleHeight, Math.max(middleHeight + 1, availableHeight - HANDLE_HEIGHT)].map(Math.round);
 }
@@ -39,7 +40,8 @@ export function TripSheet({ containerHeight, snapPoints, snapIndex, onSnap, chil
       animatedPosition={sheetTop}
       enableContentPanningGesture={false}
       handleStyle={styles.handle}
-      onChange={(index) => onSnap(Math.max(0, index))}
+      // The sheet reports index -1 while its container has no height.
+      onChange={(index) => index >= 0 && onSnap(index)}
     >
       <Animated.View style={visibleAreaStyle}>{children}</Animated.View>
     </MapSheet>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Rig, Trip } from '../../../shared/api/types';
+import type { Rig, Route, Trip } from '../../../shared/api/types';
 import { AppText } from '../../../shared/components/AppText';
 import { Banner } from '../../../shared/components/Banner';
 import { Icon } from '../../../shared/components/Icon';
@@ -10,11 +10,18 @@ import { formatRigDimensions } from '../../../shared/format/dimensions';
 import { formatDistance, formatDuration } from '../../../shared/format/travel';
 import { spacing } from '../../../shared/theme';
 import { isRouteStale } from '../../../shared/trip/tripStatus';
+import { buildDayCountCell } from '../utils/drivingDays';
+
+interface TripSummaryProps {
+  trip: Trip;
+  rig: Rig;
+  route: Route | undefined;
+}
 
 /** The totals and the rig that the route was checked for. A draft shows the rig that it will be checked for. */
-export function TripSummary({ trip, rig }: { trip: Trip; rig: Rig }): ReactElement {
+export function TripSummary({ trip, rig, route }: TripSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const { distanceMi, durationMin, plannedRig, waypoints } = trip;
+  const { distanceMi, durationMin, plannedRig } = trip;
   const dimensions = t('trips.editor.dimensions', formatRigDimensions(plannedRig ?? rig, rig.units));
 
   if (distanceMi === null || durationMin === null) {
@@ -29,7 +36,6 @@ export function TripSummary({ trip, rig }: { trip: Trip; rig: Rig }): ReactEleme
       </View>
     );
   }
-  const dayCount = 1 + waypoints.filter(({ kind }) => kind === 'overnight').length;
   const towing = t(plannedRig?.isTowing ? 'trips.editor.towing' : 'trips.editor.notTowing');
   return (
     <>
@@ -37,7 +43,7 @@ export function TripSummary({ trip, rig }: { trip: Trip; rig: Rig }): ReactEleme
         cells={[
           { label: t('trips.editor.distance'), value: formatDistance(distanceMi, rig.units) },
           { label: t('trips.editor.driving'), value: formatDuration(durationMin) },
-          { label: t('trips.editor.days', { count: dayCount }), value: String(dayCount) },
+          buildDayCountCell(trip, route),
         ]}
       />
       {isRouteStale(trip, rig) ? (

@@ -10,7 +10,7 @@ export interface TripPlanning {
 }
 
 /** The state of the latest Plan. An edit of the trip or rig discards it, so that Plan is available at once. */
-export function useTripPlanning(trip: Trip, rig: RigProfile): TripPlanning {
+export function useTripPlanning(trip: Trip, rig: RigProfile, onStart: () => void): TripPlanning {
   const requestKey = getRouteRequestKey(trip, rig);
   const { mutate, variables, isPending, error } = useMutation<void, Error, string>({
     mutationFn: () => planTrip(trip.id),
@@ -21,6 +21,7 @@ export function useTripPlanning(trip: Trip, rig: RigProfile): TripPlanning {
     error: isCurrent ? error : null,
     startPlanning: () => {
       hideToast();
+      onStart();
       mutate(requestKey);
     },
   };

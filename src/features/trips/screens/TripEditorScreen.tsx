@@ -26,19 +26,22 @@ function TripEditor({ trip, rig }: { trip: Trip; rig: RigProfile }): ReactElemen
   const { t } = useTranslation();
   const routeQuery = useStoredRoute(trip.routeId);
   const fuelCheck = useFuelGaps(trip);
-  const planning = useTripPlanning(trip, rig);
 
   const toolbarBottom = useMapToolbarBottom();
   const [containerHeight, setContainerHeight] = useState(useWindowDimensions().height);
-  const snapPoints = useMemo(() => getSnapPoints(containerHeight, toolbarBottom), [containerHeight, toolbarBottom]);
+  const isDraft = trip.status === 'draft';
+  const snapPoints = useMemo(
+    () => getSnapPoints(containerHeight, toolbarBottom, isDraft),
+    [containerHeight, toolbarBottom, isDraft],
+  );
   const [snapIndex, setSnapIndex] = useState(MIDDLE_SNAP_INDEX);
-  const mapVisibleSnapIndex = Math.min(snapIndex, MIDDLE_SNAP_INDEX);
+  const planning = useTripPlanning(trip, rig, () => setSnapIndex(MIDDLE_SNAP_INDEX));
 
   const [selection, setSelection] = useState<{ routeId: string | null; highlight: MapHighlight } | null>(null);
   const highlight = selection?.routeId === trip.routeId ? selection.highlight : null;
   const showHighlight = (nextHighlight: MapHighlight): void => {
     setSelection({ routeId: trip.routeId, highlight: nextHighlight });
-    setSnapIndex(mapVisibleSnapIndex);
+    setSnapIndex(Math.min(snapIndex, MIDDLE_SNAP_INDEX));
   };
 
   return (
