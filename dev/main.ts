@@ -3,7 +3,7 @@ import path from 'node:path';
 import { ensureSampleRegion } from './sampleRegion';
 import { startStack } from './stack';
 import { getDatabaseUrl } from './stack/database';
-import { getPreviewUrl, startMetro } from './stack/metro';
+import { formatPreviewOrigins, startMetro } from './stack/metro';
 import { DEFAULT_PORTS, findFreePort } from './stack/ports';
 import { checkAddressIsFree, checkExtractPath, checkToolchain } from './stack/prerequisites';
 import { describeExit, type ProcessService, waitForExit } from './stack/processes';
@@ -65,7 +65,7 @@ async function runServices(): Promise<void> {
       ports: { router: await findFreePort(DEFAULT_PORTS.router), mailbox: await findFreePort(DEFAULT_PORTS.mailbox) },
       environment: {
         BIND_ADDRESS: bindAddress,
-        CORS_ALLOWED_ORIGIN: getPreviewUrl(metroPort),
+        CORS_ALLOWED_ORIGIN: formatPreviewOrigins(metroPort),
         GEOCODER_URL,
         OVERPASS_URL,
         SMTP_URL,

@@ -42,8 +42,9 @@ export class OsmDocument {
     ].join('\n');
   }
 
-  private ensureWayNode(point: Coordinate): number {
-    const id = this.wayNodeIds.get(point) ?? this.addNode(point);
+  /** Returns the id of the node that ways share at `point`. `tags` apply only if this call creates it. */
+  ensureWayNode(point: Coordinate, tags: Tags = {}): number {
+    const id = this.wayNodeIds.get(point) ?? this.addNode(point, tags);
     this.wayNodeIds.set(point, id);
     return id;
   }

@@ -1,5 +1,6 @@
 import type { Stack } from '.';
 import { type Environment, type ProcessService, startProcessService } from './processes';
+import { LOOPBACK_HOST } from './service';
 
 interface MetroOptions {
   port: number;
@@ -9,9 +10,9 @@ interface MetroOptions {
   environment?: Environment;
 }
 
-/** Returns the preview's origin, which the server must allow before Metro starts. */
-export function getPreviewUrl(port: number): string {
-  return `http://localhost:${port}`;
+/** Returns the server's `CORS_ALLOWED_ORIGIN` for a preview on `port`. */
+export function formatPreviewOrigins(port: number): string {
+  return `http://localhost:${port},http://${LOOPBACK_HOST}:${port}`;
 }
 
 /** Starts the Metro server that serves the browser preview and debug builds of the app. */
@@ -25,7 +26,7 @@ export function startMetro({ port, stack, sampleData, environment }: MetroOption
       EXPO_PUBLIC_SAMPLE_DATA: sampleData.join(),
       ...environment,
     },
-    url: getPreviewUrl(port),
+    url: `http://localhost:${port}`,
     readinessPath: '/status',
   });
 }

@@ -16,6 +16,9 @@ const DEFAULT_SETTINGS: Environment = {
   RUST_LOG: process.env.RUST_LOG ?? 'warn',
 };
 
+/** Raises the per-client limits for tests and benchmarks, whose clients share one address. */
+export const UNLIMITED_RATE_SETTINGS = { RATE_LIMIT_PER_MINUTE: '1000000', SIGN_IN_LIMIT_PER_HOUR: '10000' };
+
 /** Compiles the server and returns the path of its binary. `SERVER_BINARY_PATH` names a binary to use instead. */
 export async function buildServer(profile: 'debug' | 'release' = 'debug'): Promise<string> {
   if (process.env.SERVER_BINARY_PATH) {

@@ -1,13 +1,11 @@
 import { ensureSampleRegion } from '../../dev/sampleRegion';
 import { startStack } from '../../dev/stack';
-import { getPreviewUrl, startMetro } from '../../dev/stack/metro';
+import { formatPreviewOrigins, startMetro } from '../../dev/stack/metro';
 import { DEFAULT_PORTS, findFreePort } from '../../dev/stack/ports';
+import { UNLIMITED_RATE_SETTINGS } from '../../dev/stack/server';
 import { LOOPBACK_HOST, startGroup, type Stoppable } from '../../dev/stack/service';
 
 const PREVIEW_BUNDLE_PATH = '/dev/preview.bundle?platform=web&dev=true';
-
-/** All tests share one client address, so the per-client limits are raised. */
-export const UNLIMITED_RATE_SETTINGS = { RATE_LIMIT_PER_MINUTE: '1000000', SIGN_IN_LIMIT_PER_HOUR: '10000' };
 
 export interface Preview extends Stoppable {
   url: string;
@@ -28,7 +26,7 @@ async function buildPreviewBundle(previewUrl: string) {
 export function startPreview(): Promise<Preview> {
   return startGroup(async (group) => {
     const port = await findFreePort();
-    const environment = { ...UNLIMITED_RATE_SETTINGS, CORS_ALLOWED_ORIGIN: getPreviewUrl(port) };
+    const environment = { ...UNLIMITED_RATE_SETTINGS, CORS_ALLOWED_ORIGIN: formatPreviewOrigins(port) };
     const stack = group.add(await startStack({ extractPath: await ensureSampleRegion(), environment }));
     // With CI set, Metro does not watch files.
     const metro = group.add(
