@@ -1,0 +1,3 @@
+export function DriveControls(): null {
+  return null;
+}

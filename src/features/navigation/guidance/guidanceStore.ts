@@ -1,0 +1,43 @@
+import { create } from 'zustand';
+import type { Rig, Stop, StopCategory } from '../../../shared/api/types';
+import type { Unsubscribe } from '../../../shared/services/device';
+import { reduceNavigation } from '../machine/reduceNavigation';
+import type { NavigationEffect, NavigationEvent, NavigationState } from '../machine/types';
+
+/** The places along one route that the rig can use, in route order. */
+export type RoadsideStops = { routeId: string } & Record<StopCategory, Stop[]>;
+
+export interface GuidanceSession {
+  tripId: string;
+  /** The rig that the current route was checked for. */
+  plannedRig: Rig | null;
+  navigation: NavigationState;
+  roadsideStops: RoadsideStops | null;
+}
+
+/** The one drive that the phone and the car both show. `session` is null while guidance is off. */
+export const useGuidanceStore = create<{ session: GuidanceSession | null }>(() => ({ session: null }));
+
+export function getSession(): GuidanceSession | null {
+  return useGuidanceStore.getState().session;
+}
+
+type EffectListener = (effect: NavigationEffect) => void;
+
+const effectListeners = new Set<EffectListener>();
+
+export function subscribeToEffects(listener: EffectListener): Unsubscribe {
+  effectListeners.add(listener);
+  return () => void effectListeners.delete(listener);
+}
+
+/** Runs the state machine, stores its state together with `changes`, then reports its effects. */
+export function dispatchEvent(event: NavigationEvent, changes: Partial<GuidanceSession> = {}): void {
+  const session = getSession();
+  if (session === null) {
+    return;
+  }
+  const { state, effects } = reduceNavigation(session.navigation, event);
+  useGuidanceStore.setState({ session: { ...session, ...changes, navigation: state } });
+  effects.forEach((effect) => effectListeners.forEach((listener) => listener(effect)));
+}

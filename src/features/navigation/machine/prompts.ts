@@ -1,0 +1,122 @@
+import { millisecondsInSecond } from 'date-fns/constants';
+import type { Maneuver, RouteWarning } from '../../../shared/api/types';
+import { getLookaheadMi, toMiles, type Lookahead } from './fixes';
+import { findFollowingManeuver, findIndexAfterMile, findNextManeuver, getSpeedMps } from './progress';
+import type { FuelNotice, NavigatingState, NavigationState, Prompt, PromptStage, Transition } from './types';
+
+const STAGES: PromptStage[] = ['follow', 'early', 'prepare', 'final'];
+
+const EARLY_DISTANCE_MI = 2;
+const PREPARE_LOOKAHEAD: Lookahead = { minimumM: 400, seconds: 30 };
+const FINAL_LOOKAHEAD: Lookahead = { minimumM: 70, seconds: 10 };
+const FOLLOWING_LOOKAHEAD: Lookahead = { minimumM: 200, seconds: 16 };
+const WARNING_LOOKAHEAD: Lookahead = { minimumM: 800, seconds: 55 };
+const FUEL_NOTICE_DISTANCE_MI = 3;
+
+/** A maneuver's first prompt counts as the next stage within this multiple of that stage's distance. */
+const STAGE_MERGE_RATIO = 1.5;
+const PROMPT_DURATION_SECONDS = 4;
+
+/** Adds one utterance to a transition. */
+export function speakPrompts<State extends NavigationState>(
+  { state, effects }: Transition<State>,
+  prompts: Prompt[],
+): Transition<State> {
+  if (prompts.length === 0) {
+    return { state, effects };
+  }
+  const durationMs = prompts.length * PROMPT_DURATION_SECONDS * millisecondsInSecond;
+  return {
+    state: { ...state, speakingUntilMs: (state.fix?.timestampMs ?? 0) + durationMs },
+    effects: [...effects, { type: 'speak', prompts }],
+  };
+}
+
+export function isSpeaking({ fix, speakingUntilMs }: NavigationState): boolean {
+  return fix !== null && fix.timestampMs < speakingUntilMs;
+}
+
+/** The warnings after `startMile` that are near enough to announce, up to the next stop. */
+export function listWarningsAhead(state: NavigatingState, startMile: number = state.routeMile): RouteWarning[] {
+  const { warnings } = state.plan.route;
+  const endMile = state.routeMile + getLookaheadMi(WARNING_LOOKAHEAD, getSpeedMps(state));
+  return warnings
+    .slice(findIndexAfterMile(warnings, startMile), findIndexAfterMile(warnings, endMile))
+    .filter(({ legIndex }) => legIndex >= state.firstLegIndex && legIndex <= state.legIndex);
+}
+
+export function findFuelNoticeAhead({ fuelNotices, routeMile }: NavigatingState): FuelNotice | null {
+  const notice = fuelNotices.at(findIndexAfterMile(fuelNotices, routeMile));
+  return notice !== undefined && notice.routeMile - routeMile <= FUEL_NOTICE_DISTANCE_MI ? notice : null;
+}
+
+function selectStage(distanceMi: number, speedMps: number, isFirstPrompt: boolean): PromptStage {
+  if (distanceMi <= getLookaheadMi(FINAL_LOOKAHEAD, speedMps)) {
+    return 'final';
+  }
+  const ratio = isFirstPrompt ? STAGE_MERGE_RATIO : 1;
+  if (distanceMi <= ratio * getLookaheadMi(PREPARE_LOOKAHEAD, speedMps)) {
+    return 'prepare';
+  }
+  return distanceMi <= ratio * EARLY_DISTANCE_MI ? 'early' : 'follow';
+}
+
+function findManeuverPrompt(state: NavigatingState, maneuver: Maneuver): Extract<Prompt, { kind: 'maneuver' }> | null {
+  const speedMps = getSpeedMps(state);
+  const distanceMi = maneuver.routeMile - state.routeMile;
+  const lastStage = state.history.maneuver?.index === maneuver.index ? state.history.maneuver.stage : null;
+  const stage = selectStage(distanceMi, speedMps, lastStage === null);
+  if (lastStage !== null && STAGES.indexOf(stage) <= STAGES.indexOf(lastStage)) {
+    return null;
+  }
+  const following = findFollowingManeuver(state, maneuver);
+  const isFollowingNear =
+    stage === 'final' &&
+    following !== null &&
+    following.routeMile - maneuver.routeMile <= getLookaheadMi(FOLLOWING_LOOKAHEAD, speedMps);
+  const stop = state.plan.stops[state.legIndex];
+  return { kind: 'maneuver', stage, maneuver, distanceMi, following: isFollowingNear ? following : null, stop };
+}
+
+function isFinalStageImminent(state: NavigatingState, maneuver: Maneuver): boolean {
+  const speedMps = getSpeedMps(state);
+  const distanceToStageMi = maneuver.routeMile - state.routeMile - getLookaheadMi(FINAL_LOOKAHEAD, speedMps);
+  return distanceToStageMi > 0 && distanceToStageMi <= toMiles(speedMps * PROMPT_DURATION_SECONDS);
+}
+
+/**
+ * Speaks `openingPrompts` and whatever is due at the vehicle's position. A new utterance interrupts
+ * the previous one, so only an opening prompt or a maneuver's final stage is never deferred.
+ */
+export function announceProgress(
+  transition: Transition<NavigatingState>,
+  openingPrompts: Prompt[],
+): Transition<NavigatingState> {
+  const { state, effects } = transition;
+  const { routeMile } = state;
+  const maneuver = findNextManeuver(state);
+  const maneuverPrompt = findManeuverPrompt(state, maneuver);
+  const isUrgent = openingPrompts.length > 0 || maneuverPrompt?.stage === 'final';
+  if (!isUrgent && (isSpeaking(state) || isFinalStageImminent(state, maneuver))) {
+    return transition;
+  }
+
+  const prompts = [...openingPrompts];
+  const history = { ...state.history };
+  if (maneuverPrompt !== null) {
+    prompts.push(maneuverPrompt);
+    history.maneuver = { index: maneuver.index, stage: maneuverPrompt.stage };
+  }
+  // The margin includes a warning at the vehicle's position, such as an unpaved road that starts the leg.
+  const warningStartMile = Math.max(history.warningMile, routeMile - toMiles(FINAL_LOOKAHEAD.minimumM));
+  for (const warning of listWarningsAhead(state, warningStartMile)) {
+    prompts.push({ kind: 'warning', warning, distanceMi: Math.max(0, warning.routeMile - routeMile) });
+    history.warningMile = warning.routeMile;
+  }
+  const notice = findFuelNoticeAhead(state);
+  if (notice !== null && notice.routeMile > history.fuelNoticeMile) {
+    prompts.push({ kind: 'fuelGap', notice, distanceMi: notice.routeMile - routeMile });
+    history.fuelNoticeMile = notice.routeMile;
+  }
+  return speakPrompts({ state: { ...state, history }, effects }, prompts);
+}

@@ -1,0 +1,119 @@
+import type { Maneuver, Route, RouteWarning, Waypoint } from '../../../shared/api/types';
+import type { PositionFix } from '../../../shared/services/device';
+
+export interface GuidancePlan {
+  route: Route;
+  /** `stops[i]` is the waypoint at the end of `route.legs[i]`. */
+  stops: Waypoint[];
+}
+
+/** The last station before a fuel gap. */
+export interface FuelNotice {
+  routeMile: number;
+  stationName: string;
+  gapMi: number;
+}
+
+export type Tracking =
+  /** No accurate fix has arrived on this leg. */
+  | { status: 'locating' }
+  /** Beside the start of the leg, as in a parking lot. */
+  | { status: 'joining' }
+  | { status: 'onRoute'; matchedAtMs: number; missCount: number }
+  | { status: 'offRoute' };
+
+export type ReplanReason = 'offRoute' | 'tripChanged' | 'avoidedRoad' | 'rigChanged';
+
+export interface ReplanFailure {
+  cause: 'offline' | 'noRoute' | 'error';
+  /** The server's explanation, for `noRoute`. */
+  message: string | null;
+}
+
+/** The need for a new route, from its cause until a route arrives or the cause ends. */
+export interface Replan {
+  reason: ReplanReason;
+  /** The origin of the last request. Null before the first. */
+  requestFix: PositionFix | null;
+  isPending: boolean;
+  failure: ReplanFailure | null;
+}
+
+export type PromptStage = 'follow' | 'early' | 'prepare' | 'final';
+
+/** What was spoken last on this leg. */
+export interface PromptHistory {
+  maneuver: { index: number; stage: PromptStage } | null;
+  warningMile: number;
+  fuelNoticeMile: number;
+}
+
+interface LegState {
+  plan: GuidancePlan;
+  /** The leg whose end is the next stop, or the reached stop. */
+  legIndex: number;
+  fuelNotices: FuelNotice[];
+  fix: PositionFix | null;
+  /** The estimated end of the last prompt, on the clock of the fixes. */
+  speakingUntilMs: number;
+}
+
+export interface NavigatingState extends LegState {
+  phase: 'navigating';
+  /** The leg on which the drive to the next stop began. Less than `legIndex` after a skip. */
+  firstLegIndex: number;
+  /** Within this distance of the start, a vehicle beside the line is joining, not off route. */
+  joinRadiusM: number;
+  routeMile: number;
+  tracking: Tracking;
+  replan: Replan | null;
+  history: PromptHistory;
+}
+
+export interface ArrivedState extends LegState {
+  phase: 'arrived';
+}
+
+export type NavigationState = NavigatingState | ArrivedState;
+
+export type NavigationEvent =
+  | { type: 'fix'; fix: PositionFix }
+  | { type: 'continue' }
+  | { type: 'skip' }
+  | { type: 'markReached' }
+  | { type: 'replanNeeded'; reason: ReplanReason }
+  | { type: 'replanSucceeded'; plan: GuidancePlan }
+  | { type: 'replanFailed'; failure: ReplanFailure }
+  | { type: 'fuelNoticesLoaded'; fuelNotices: FuelNotice[] };
+
+export type Prompt =
+  | { kind: 'depart'; maneuver: Maneuver; isJoining: boolean }
+  | {
+      kind: 'maneuver';
+      stage: PromptStage;
+      maneuver: Maneuver;
+      distanceMi: number;
+      /** Set when it comes too soon after `maneuver` for advance notice of its own. */
+      following: Maneuver | null;
+      stop: Waypoint;
+    }
+  | { kind: 'warning'; warning: RouteWarning; distanceMi: number }
+  | { kind: 'fuelGap'; notice: FuelNotice; distanceMi: number }
+  | { kind: 'arrival'; stop: Waypoint }
+  | { kind: 'rejoined' }
+  | { kind: 'replanning'; reason: ReplanReason }
+  | { kind: 'replanFailed'; reason: ReplanReason; failure: ReplanFailure };
+
+export type NavigationEffect =
+  /** One utterance. */
+  | { type: 'speak'; prompts: Prompt[] }
+  | { type: 'requestRoute'; fix: PositionFix }
+  /** The stop was reached or skipped. */
+  | { type: 'completeStop'; stop: Waypoint }
+  /** The vehicle is driving the next leg although nobody pressed Continue. */
+  | { type: 'requestContinue' };
+
+export interface Transition<State extends NavigationState = NavigationState> {
+  state: State;
+  effects: NavigationEffect[];
+}

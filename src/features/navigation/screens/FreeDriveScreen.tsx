@@ -1,0 +1,3 @@
+export function FreeDriveScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NavigationScreen(): null {
+  return null;
+}

@@ -1,0 +1,37 @@
+import type { AvoidedRoad, Route } from '../../../shared/api/types';
+import { getPointAtMile, getRouteLine } from '../../../shared/geometry/routeLine';
+import { getLookaheadMi, toMiles, type Lookahead } from '../machine/fixes';
+import { findManeuverAtMile, findNextManeuver, getSpeedMps } from '../machine/progress';
+import { getHeadingAtMile, matchRouteMile } from '../machine/routeMatching';
+import type { NavigatingState } from '../machine/types';
+
+const ROAD_LOOKAHEAD: Lookahead = { minimumM: 100, seconds: 12 };
+const DISTANCE_PAST_TURN_M = 60;
+/** Within the server's tolerance, so that a route planned around a road never counts as using it. */
+const ROAD_TOLERANCE = { maxDistanceM: 3, maxAngleDeg: 30 };
+
+/** The road that the next maneuver leads onto when that is near, and otherwise the current road. */
+export function findRoadAhead(state: NavigatingState): AvoidedRoad {
+  const { route } = state.plan;
+  const maneuver = findNextManeuver(state);
+  const lookaheadMile = state.routeMile + getLookaheadMi(ROAD_LOOKAHEAD, getSpeedMps(state));
+  const maneuverRoadMile =
+    maneuver.kind === 'arrive'
+      ? (state.routeMile + maneuver.routeMile) / 2
+      : maneuver.routeMile + Math.min(toMiles(DISTANCE_PAST_TURN_M), maneuver.distanceMi / 2);
+  const routeMile = lookaheadMile < maneuver.routeMile ? lookaheadMile : maneuverRoadMile;
+  const line = getRouteLine(route);
+  return {
+    ...getPointAtMile(line, routeMile),
+    headingDeg: getHeadingAtMile(line, routeMile),
+    roadName: findManeuverAtMile(route, routeMile).roadName,
+  };
+}
+
+/** Whether the route passes the road, in either direction, from `startMile` on. */
+export function isRoadOnRoute(road: AvoidedRoad, route: Route, startMile: number): boolean {
+  const query = { position: road, startMile, endMile: Infinity, expectedMile: startMile, ...ROAD_TOLERANCE };
+  return [road.headingDeg, road.headingDeg + 180].some(
+    (headingDeg) => matchRouteMile(getRouteLine(route), { ...query, headingDeg }) !== null,
+  );
+}

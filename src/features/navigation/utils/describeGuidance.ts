@@ -1,0 +1,154 @@
+import { t } from '../../../i18n';
+import type { Maneuver, Stop, StopCategory, UnitSystem } from '../../../shared/api/types';
+import type { IconName } from '../../../shared/components/Icon';
+import { formatDistance } from '../../../shared/format/travel';
+import { measureDistanceM } from '../../../shared/geometry/distance';
+import type { FuelGap } from '../../../shared/trip/fuelGaps';
+import { listTripWarnings, type TripWarning } from '../../../shared/trip/routeWarnings';
+import { STOP_CATEGORIES } from '../../../store/stops/stopLists';
+import type { GuidanceSession } from '../guidance/guidanceStore';
+import { isAccurate } from '../machine/fixes';
+import {
+  findFollowingManeuver,
+  findIndexAfterMile,
+  findNextManeuver,
+  getArrival,
+  getDeparture,
+  getRouteMile,
+  measureStretch,
+  type Stretch,
+} from '../machine/progress';
+import { findFuelNoticeAhead, listWarningsAhead } from '../machine/prompts';
+import type { GuidancePlan, NavigatingState, NavigationState, ReplanFailure, ReplanReason } from '../machine/types';
+import { describeReplanFailure } from './promptText';
+
+const NEAR_STOP_DISTANCE_M = 1600;
+
+export interface ManeuverBanner {
+  kind: 'maneuver';
+  maneuver: Maneuver;
+  following: Maneuver | null;
+  distanceMi: number;
+  /** The road that the maneuver leads onto, or the stop. */
+  title: string;
+}
+
+export interface MessageBanner {
+  kind: 'message';
+  icon: IconName;
+  isWarning: boolean;
+  title: string;
+  detail: string | null;
+}
+
+export interface GuidanceNotice {
+  icon: IconName;
+  text: string;
+}
+
+function describeReplan(reason: Exclude<ReplanReason, 'tripChanged'>, failure: ReplanFailure | null): MessageBanner {
+  return {
+    kind: 'message',
+    icon: reason === 'offRoute' ? 'map-marker-question' : 'alert-octagon',
+    isWarning: true,
+    title: t(`navigation.replan.titles.${reason}`),
+    detail: failure === null ? t(`navigation.replan.progress.${reason}`) : describeReplanFailure(reason, failure),
+  };
+}
+
+/** The next maneuver, or why there is none to follow. */
+export function describeBanner(state: NavigatingState): ManeuverBanner | MessageBanner {
+  const { plan, tracking, replan, fix } = state;
+  if (replan !== null && replan.reason !== 'tripChanged') {
+    return describeReplan(replan.reason, replan.failure);
+  }
+  if (tracking.status === 'offRoute') {
+    return describeReplan('offRoute', replan?.failure ?? null);
+  }
+  if (tracking.status === 'locating') {
+    const detail = fix === null ? null : t('navigation.banner.locatingWeak');
+    return { kind: 'message', icon: 'crosshairs', isWarning: false, title: t('navigation.banner.locating'), detail };
+  }
+  if (tracking.status === 'joining') {
+    const detail = getDeparture(plan.route, state.firstLegIndex).instruction;
+    return { kind: 'message', icon: 'navigation', isWarning: false, title: t('navigation.banner.joining'), detail };
+  }
+  const maneuver = findNextManeuver(state);
+  const name = maneuver.kind === 'arrive' ? plan.stops[state.legIndex].name : maneuver.roadName;
+  return {
+    kind: 'maneuver',
+    maneuver,
+    following: findFollowingManeuver(state, maneuver),
+    distanceMi: Math.max(0, maneuver.routeMile - state.routeMile),
+    title: name ?? maneuver.instruction.replace(/\.$/, ''),
+  };
+}
+
+export function listPlanWarnings(
+  { route, stops }: GuidancePlan,
+  fuelGaps: FuelGap[],
+  units: UnitSystem,
+): TripWarning[] {
+  // A warning's `waypointIndex` counts the origin, which is not one of the plan's stops.
+  const origin = { ...stops[0], name: t('navigation.origin') };
+  return listTripWarnings({ route, waypoints: [origin, ...stops], fuelGaps, units });
+}
+
+interface NoticeInputs {
+  units: UnitSystem;
+  isOffline: boolean;
+  isFixStale: boolean;
+}
+
+/** The most urgent condition to show under the next maneuver. */
+export function describeNotice(
+  state: NavigatingState,
+  { units, isOffline, isFixStale }: NoticeInputs,
+): GuidanceNotice | null {
+  const { plan, fix, replan } = state;
+  if (isFixStale || (fix !== null && !isAccurate(fix))) {
+    return { icon: 'crosshairs-question', text: t('navigation.notices.weakGps') };
+  }
+  const route = { ...plan.route, warnings: listWarningsAhead(state) };
+  const warning = listPlanWarnings({ ...plan, route }, [], units).at(0);
+  if (warning !== undefined) {
+    return { icon: warning.icon, text: warning.title };
+  }
+  const fuelNotice = findFuelNoticeAhead(state);
+  if (fuelNotice !== null) {
+    const values = { distance: formatDistance(fuelNotice.gapMi, units), name: fuelNotice.stationName };
+    return { icon: 'gas-station-off', text: t('navigation.notices.fuelGap', values) };
+  }
+  if (isOffline) {
+    return { icon: 'cloud-off-outline', text: t('navigation.notices.offline') };
+  }
+  return replan && { icon: 'routes', text: t(`navigation.notices.${replan.failure ? 'savedRoute' : 'rerouting'}`) };
+}
+
+export function measureToNextStop(state: NavigationState): Stretch {
+  const { route } = state.plan;
+  return measureStretch(route, getRouteMile(state), getArrival(route, state.legIndex).routeMile);
+}
+
+export function isNearStop({ plan, legIndex, fix }: NavigationState): boolean {
+  const targets = [plan.stops[legIndex], getArrival(plan.route, legIndex)];
+  return fix !== null && targets.some((target) => measureDistanceM(fix, target) <= NEAR_STOP_DISTANCE_M);
+}
+
+export interface StopAhead {
+  category: StopCategory;
+  stop: Stop;
+  distanceMi: number;
+}
+
+/** The next fuel stop and the next overnight stop, the farther first. */
+export function listStopsAhead({ navigation, roadsideStops }: GuidanceSession): StopAhead[] {
+  if (roadsideStops?.routeId !== navigation.plan.route.routeId) {
+    return [];
+  }
+  const routeMile = getRouteMile(navigation);
+  return STOP_CATEGORIES.flatMap((category) => {
+    const stop = roadsideStops[category].at(findIndexAfterMile(roadsideStops[category], routeMile));
+    return stop === undefined ? [] : { category, stop, distanceMi: stop.routeMile - routeMile };
+  }).sort((first, second) => second.distanceMi - first.distanceMi);
+}
