@@ -2,7 +2,6 @@ export const navigation = {
   arrival: {
     title: 'You’ve arrived',
     continue: 'Continue',
-    next: 'Next: {{name}}',
     tripComplete: 'Your trip is complete.',
   },
   avoid: {
@@ -83,10 +82,9 @@ export const navigation = {
   },
   origin: 'your starting point',
   preview: {
-    avoidedRoad: 'This route uses a road you avoid',
     disclaimerAccept: 'I understand',
     driveTime: 'Drive time',
-    fuelUnchecked: 'Fuel not checked',
+    fuelUnchecked: 'We couldn’t check this route for fuel gaps',
     go: 'Go',
     loadFailed: 'We couldn’t load this route',
     missingMessage: 'It was changed or deleted. Go back to plan it again.',
@@ -95,9 +93,15 @@ export const navigation = {
     replanFirst: 'We’ll plan it again before you start.',
     resume: 'Resume',
     routedFor: 'Routed for {{dimensions}}',
-    staleRoute: 'Your rig changed since this was planned',
+    staleReasons: {
+      avoidedRoad: 'This route uses a road you avoid',
+      rigChanged: 'Your rig changed since this was planned',
+      tripChanged: 'Your stops changed since this was planned',
+    },
     startFailed: 'We couldn’t start this trip',
-    stops: 'Stops',
+    stops_one: 'Stop',
+    stops_other: 'Stops',
+    title: 'Route preview',
     tripChanged: 'The trip changed just now. Check it and try again.',
   },
   replan: {

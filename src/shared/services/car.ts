@@ -7,6 +7,7 @@ import type { Unsubscribe } from './device';
 import type { EdgeInsets } from './map';
 
 export interface CarAction {
+  /** Must change with what `onPress` does: a display keeps the callback of a control that looks the same. */
   label: string;
   onPress: () => void;
 }

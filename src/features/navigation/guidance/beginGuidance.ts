@@ -16,13 +16,22 @@ import {
   selectStartPosition,
   type PlanPosition,
 } from '../utils/tripPlan';
-import { useGuidanceStore } from './guidanceStore';
+import { dispatchEvent, useGuidanceStore } from './guidanceStore';
+import { usePositionStore } from './positionStore';
 
 /** A leg that an app restart interrupted resumes even if the entitlement lapsed during it. */
-export function isProRequired(trip: Trip): boolean {
+function isProRequired(trip: Trip): boolean {
   const { nextStopId } = useSavedGuidanceStore.getState();
   const isLegInterrupted = trip.status === 'active' && listRemainingStops(trip).at(0)?.id === nextStopId;
   return !getIsPro() && !isLegInterrupted;
+}
+
+/** What the driver must still do before `beginGuidance`, on the phone and in the car alike. */
+export function findStartRequirement(trip: Trip): 'pro' | 'disclaimer' | null {
+  if (isProRequired(trip)) {
+    return 'pro';
+  }
+  return trip.disclaimerAcceptedAt === null ? 'disclaimer' : null;
 }
 
 export function acceptDisclaimer(tripId: string): void {
@@ -61,4 +70,9 @@ export async function beginGuidance(tripId: string, signal: AbortSignal): Promis
   updateTrip(tripId, (trip) => activateTrip(restartIfFinished(trip)));
   const navigation = createNavigationState(plan, legIndex);
   useGuidanceStore.setState({ session: { tripId, plannedRig, navigation, roadsideStops: null } });
+  // The sensors are already running while a car is connected.
+  const { fix } = usePositionStore.getState();
+  if (fix !== null) {
+    dispatchEvent({ type: 'fix', fix });
+  }
 }

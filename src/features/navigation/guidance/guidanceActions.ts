@@ -1,19 +1,14 @@
 import { t } from '../../../i18n';
-import type { AvoidedRoad } from '../../../shared/api/types';
-import { showToast } from '../../../shared/toast';
+import type { IconName } from '../../../shared/components/Icon';
 import { activateTrip, completeTrip } from '../../../shared/trip/tripStatus';
 import { getIsPro } from '../../../store/entitlement/entitlementStore';
-import { updatePreferences, usePreferencesStore } from '../../../store/preferences';
+import { updatePreferences } from '../../../store/preferences';
 import { requireTrip, updateTrip } from '../../../store/trips/tripStore';
-import { getRouteMile } from '../machine/progress';
-import { isRouteUnsafe } from '../machine/replanning';
-import type { NavigatingState, NavigationState } from '../machine/types';
-import { findRoadAhead, isRoadOnRoute } from '../utils/avoidedRoads';
+import { hasNextLeg } from '../machine/progress';
+import type { NavigatingState } from '../machine/types';
+import { isNearStop } from '../utils/describeGuidance';
 import { dispatchEvent, getSession, useGuidanceStore } from './guidanceStore';
 import { reconcileWithTrip } from './watchTrip';
-
-/** The server's limit for one route request. */
-const MAX_AVOIDED_ROAD_COUNT = 50;
 
 /** Stops guidance. The trip stays active, and resumes at its next stop. */
 export function pauseTrip(): void {
@@ -45,47 +40,49 @@ export function continueTrip(): boolean {
   return isPro;
 }
 
-export function toggleVoice(): void {
-  updatePreferences({ isVoiceEnabled: !usePreferencesStore.getState().isVoiceEnabled });
+/** A control that the phone and the car both offer. */
+export interface GuidanceAction {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
 }
 
-export function canAvoidRoad(state: NavigationState): state is NavigatingState {
-  return (
-    state.phase === 'navigating' && ['onRoute', 'joining'].includes(state.tracking.status) && !isRouteUnsafe(state)
-  );
+export function getVoiceAction(isVoiceEnabled: boolean): GuidanceAction {
+  return {
+    icon: isVoiceEnabled ? 'volume-high' : 'volume-off',
+    label: t(isVoiceEnabled ? 'navigation.map.mute' : 'navigation.map.unmute'),
+    onPress: () => updatePreferences({ isVoiceEnabled: !isVoiceEnabled }),
+  };
 }
 
-function removeAvoidedRoads(tripId: string, shouldRemove: (road: AvoidedRoad) => boolean): void {
-  updateTrip(tripId, (trip) => ({ ...trip, avoidedRoads: trip.avoidedRoads.filter((road) => !shouldRemove(road)) }));
+export interface StopAction extends GuidanceAction {
+  description: string;
 }
 
-/** Saves the road on the trip. `watchTrip` then re-plans, as it does for a road avoided on another phone. */
-export function avoidRoadAhead(): void {
-  const session = getSession();
-  if (session === null || !canAvoidRoad(session.navigation)) {
-    return;
+export function findMarkReachedAction(state: NavigatingState): StopAction | null {
+  if (!isNearStop(state)) {
+    return null;
   }
-  const { tripId } = session;
-  if (requireTrip(tripId).avoidedRoads.length >= MAX_AVOIDED_ROAD_COUNT) {
-    showToast({ message: t('navigation.avoid.limit', { limit: MAX_AVOIDED_ROAD_COUNT }) });
-    return;
-  }
-  const road = findRoadAhead(session.navigation);
-  updateTrip(tripId, (trip) => ({ ...trip, avoidedRoads: [...trip.avoidedRoads, road] }));
-  showToast({
-    message: t('navigation.avoid.confirmation', { road: road.roadName ?? t('navigation.avoid.unnamedRoad') }),
-    action: {
-      label: t('common.undo'),
-      onPress: () => removeAvoidedRoads(tripId, ({ lat, lon }) => lat === road.lat && lon === road.lon),
-    },
-  });
+  return {
+    icon: 'map-marker-check',
+    label: t('navigation.stop.markReached'),
+    description: t('navigation.stop.markReachedDescription'),
+    onPress: () => dispatchEvent({ type: 'markReached' }),
+  };
 }
 
-/** Stops avoiding the roads that the current route uses, which resumes its directions. */
-export function allowRoadAhead(): void {
-  const session = getSession();
-  if (session !== null) {
-    const { tripId, navigation } = session;
-    removeAvoidedRoads(tripId, (road) => isRoadOnRoute(road, navigation.plan.route, getRouteMile(navigation)));
+function findSkipAction(state: NavigatingState): StopAction | null {
+  if (!hasNextLeg(state)) {
+    return null;
   }
+  return {
+    icon: 'skip-next',
+    label: t('navigation.stop.skip'),
+    description: t('navigation.stop.skipDescription', { name: state.plan.stops[state.legIndex + 1].name }),
+    onPress: () => dispatchEvent({ type: 'skip' }),
+  };
+}
+
+export function listStopActions(state: NavigatingState): StopAction[] {
+  return [findMarkReachedAction(state), findSkipAction(state)].filter((action) => action !== null);
 }

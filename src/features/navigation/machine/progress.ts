@@ -112,23 +112,25 @@ function getElapsedMin(route: Route, routeMile: number): number {
   return distanceMi === 0 ? elapsedMin : elapsedMin + durationMin * Math.min(1, (routeMile - startMile) / distanceMi);
 }
 
-export interface Stretch {
+export interface TravelEstimate {
   distanceMi: number;
   durationMin: number;
 }
 
-export function measureStretch(route: Route, startMile: number, endMile: number): Stretch {
+export function estimateTravel(route: Route, startMile: number, endMile: number): TravelEstimate {
   return {
     distanceMi: Math.max(0, endMile - startMile),
     durationMin: Math.max(0, getElapsedMin(route, endMile) - getElapsedMin(route, startMile)),
   };
 }
 
-/** The measured speed, or the router's speed for this road when the receiver reports none. */
-export function getSpeedMps({ plan, fix, routeMile }: NavigatingState): number {
-  if (fix !== null && fix.speedMps !== null) {
-    return fix.speedMps;
-  }
-  const { distanceMi, durationMin } = findManeuverAtMile(plan.route, routeMile);
+/** The router's speed for the road at `routeMile`. */
+export function getRoadSpeedMps(route: Route, routeMile: number): number {
+  const { distanceMi, durationMin } = findManeuverAtMile(route, routeMile);
   return durationMin === 0 ? 0 : (distanceMi * METERS_PER_MILE) / (durationMin * secondsInMinute);
+}
+
+/** The measured speed, or the road's when the receiver reports none. */
+export function getSpeedMps({ plan, fix, routeMile }: NavigatingState): number {
+  return fix?.speedMps ?? getRoadSpeedMps(plan.route, routeMile);
 }

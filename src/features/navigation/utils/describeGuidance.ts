@@ -1,11 +1,12 @@
 import { t } from '../../../i18n';
-import type { Maneuver, Stop, StopCategory, UnitSystem } from '../../../shared/api/types';
+import type { Maneuver, Stop, StopCategory, UnitSystem, Waypoint } from '../../../shared/api/types';
 import type { IconName } from '../../../shared/components/Icon';
-import { formatDistance } from '../../../shared/format/travel';
+import { formatDistance, formatDuration } from '../../../shared/format/travel';
 import { measureDistanceM } from '../../../shared/geometry/distance';
 import type { FuelGap } from '../../../shared/trip/fuelGaps';
 import { listTripWarnings, type TripWarning } from '../../../shared/trip/routeWarnings';
 import { STOP_CATEGORIES } from '../../../store/stops/stopLists';
+import { joinFacts } from '../../places/utils/joinFacts';
 import type { GuidanceSession } from '../guidance/guidanceStore';
 import { isAccurate } from '../machine/fixes';
 import {
@@ -15,8 +16,8 @@ import {
   getArrival,
   getDeparture,
   getRouteMile,
-  measureStretch,
-  type Stretch,
+  estimateTravel,
+  type TravelEstimate,
 } from '../machine/progress';
 import { findFuelNoticeAhead, listWarningsAhead } from '../machine/prompts';
 import type { GuidancePlan, NavigatingState, NavigationState, ReplanFailure, ReplanReason } from '../machine/types';
@@ -29,7 +30,6 @@ export interface ManeuverBanner {
   maneuver: Maneuver;
   following: Maneuver | null;
   distanceMi: number;
-  /** The road that the maneuver leads onto, or the stop. */
   title: string;
 }
 
@@ -56,6 +56,11 @@ function describeReplan(reason: Exclude<ReplanReason, 'tripChanged'>, failure: R
   };
 }
 
+/** The road that the maneuver leads onto, or the stop. */
+export function getManeuverTitle({ kind, roadName, instruction }: Maneuver, stop: Waypoint): string {
+  return kind === 'arrive' ? stop.name : (roadName ?? instruction.replace(/\.$/, ''));
+}
+
 /** The next maneuver, or why there is none to follow. */
 export function describeBanner(state: NavigatingState): ManeuverBanner | MessageBanner {
   const { plan, tracking, replan, fix } = state;
@@ -74,13 +79,12 @@ export function describeBanner(state: NavigatingState): ManeuverBanner | Message
     return { kind: 'message', icon: 'navigation', isWarning: false, title: t('navigation.banner.joining'), detail };
   }
   const maneuver = findNextManeuver(state);
-  const name = maneuver.kind === 'arrive' ? plan.stops[state.legIndex].name : maneuver.roadName;
   return {
     kind: 'maneuver',
     maneuver,
     following: findFollowingManeuver(state, maneuver),
     distanceMi: Math.max(0, maneuver.routeMile - state.routeMile),
-    title: name ?? maneuver.instruction.replace(/\.$/, ''),
+    title: getManeuverTitle(maneuver, plan.stops[state.legIndex]),
   };
 }
 
@@ -125,9 +129,28 @@ export function describeNotice(
   return replan && { icon: 'routes', text: t(`navigation.notices.${replan.failure ? 'savedRoute' : 'rerouting'}`) };
 }
 
-export function measureToNextStop(state: NavigationState): Stretch {
+export function estimateTravelToStop(state: NavigationState): TravelEstimate {
   const { route } = state.plan;
-  return measureStretch(route, getRouteMile(state), getArrival(route, state.legIndex).routeMile);
+  return estimateTravel(route, getRouteMile(state), getArrival(route, state.legIndex).routeMile);
+}
+
+/** "51 mi · 58 min". */
+export function formatTravelEstimate({ distanceMi, durationMin }: TravelEstimate, units: UnitSystem): string {
+  return joinFacts([formatDistance(distanceMi, units), formatDuration(durationMin)]);
+}
+
+/** "Stop 1 of 3". `waypoints` are the trip's, since a plan made while driving omits the reached ones. */
+export function describeStopPosition(stop: Waypoint, waypoints: Waypoint[]): string {
+  const number = waypoints.findIndex(({ id }) => id === stop.id);
+  const total = waypoints.length - 1;
+  if (number < 1) {
+    return t('navigation.preview.nextStop');
+  }
+  return total === 1 ? t('navigation.destination') : t('navigation.stop.position', { number, total });
+}
+
+export function formatExitLabel({ exitNumber }: Maneuver): string | null {
+  return exitNumber === null ? null : t('navigation.banner.exit', { exitNumber });
 }
 
 export function isNearStop({ plan, legIndex, fix }: NavigationState): boolean {

@@ -37,7 +37,11 @@ function getStopsKey(stops: Waypoint[]): string {
 }
 
 /** Why the rest of the plan no longer suits the trip and rig, the most serious reason first. */
-export function findReplanReason(position: PlanPosition, trip: Trip, rig: Rig | null): ReplanReason | null {
+export function findReplanReason(
+  position: PlanPosition,
+  trip: Trip,
+  rig: Rig | null,
+): Exclude<ReplanReason, 'offRoute'> | null {
   const { plan, plannedRig, legIndex, routeMile } = position;
   if (isRouteStale({ ...trip, plannedRig }, rig)) {
     return 'rigChanged';

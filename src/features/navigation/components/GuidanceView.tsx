@@ -1,0 +1,75 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { spacing } from '../../../shared/theme';
+import { endTrip } from '../guidance/guidanceActions';
+import type { GuidanceSession } from '../guidance/guidanceStore';
+import { useMapTheme } from '../hooks/useMapTheme';
+import { getDeparture, isAtDestination } from '../machine/progress';
+import { listStopsAhead } from '../utils/describeGuidance';
+import { ArrivalPrompt } from './ArrivalPrompt';
+import { DrivingFrame } from './DrivingFrame';
+import { EndTripSheet } from './EndTripSheet';
+import { GuidanceControls } from './GuidanceControls';
+import { GuidanceHud } from './GuidanceHud';
+import { GuidanceMap } from './GuidanceMap';
+import { BottomPanel } from './MapPanels';
+import { TurnCard } from './TurnCard';
+
+export function GuidanceView({ session }: { session: GuidanceSession }): ReactElement {
+  const state = session.navigation;
+  const theme = useMapTheme(state.fix ?? getDeparture(state.plan.route, state.legIndex));
+  const [isFollowing, setIsFollowing] = useState(true);
+  const [isEndVisible, setIsEndVisible] = useState(false);
+  const [panelHeight, setPanelHeight] = useState(0);
+
+  const requestEnd = (): void => (isAtDestination(state) ? endTrip() : setIsEndVisible(true));
+  usePreventRemove(true, requestEnd);
+
+  return (
+    <DrivingFrame
+      theme={theme}
+      shouldStayAwake={state.phase === 'navigating'}
+      map={
+        <GuidanceMap
+          session={session}
+          theme={theme}
+          insets={{ top: 0, right: 0, bottom: panelHeight, left: 0 }}
+          isFollowing={isFollowing}
+          onPanStart={() => setIsFollowing(false)}
+        />
+      }
+    >
+      {state.phase === 'navigating' && (
+        <>
+          <ScrollView alwaysBounceVertical={false} style={styles.turnCard}>
+            <TurnCard state={state} />
+          </ScrollView>
+          <GuidanceControls
+            state={state}
+            stopsAhead={listStopsAhead(session)}
+            isFollowing={isFollowing}
+            onRecenter={() => setIsFollowing(true)}
+          />
+        </>
+      )}
+      <BottomPanel style={styles.panel} onLayout={(event) => setPanelHeight(event.nativeEvent.layout.height)}>
+        {state.phase === 'navigating' ? (
+          <GuidanceHud tripId={session.tripId} state={state} onEnd={requestEnd} />
+        ) : (
+          <ArrivalPrompt state={state} onEnd={requestEnd} />
+        )}
+      </BottomPanel>
+      <EndTripSheet
+        isVisible={isEndVisible && !isAtDestination(state)}
+        plan={state.plan}
+        onClose={() => setIsEndVisible(false)}
+      />
+    </DrivingFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  turnCard: { flexGrow: 0, marginHorizontal: spacing.md },
+  panel: { marginTop: 'auto' },
+});

@@ -1,0 +1,34 @@
+import { t } from '../../../i18n';
+import type { Rig, Trip, UnitSystem } from '../../../shared/api/types';
+import { formatInches, formatLength, formatWeight } from '../../../shared/format/dimensions';
+import type { FuelGap } from '../../../shared/trip/fuelGaps';
+import type { TripWarning } from '../../../shared/trip/routeWarnings';
+import { joinFacts } from '../../places/utils/joinFacts';
+import { listPlanWarnings } from './describeGuidance';
+import { findReplanReason, restartIfFinished, type PlanPosition } from './tripPlan';
+
+/** Omits the warnings of the legs already driven. */
+export function listRemainingWarnings(
+  { plan, legIndex, routeMile }: PlanPosition,
+  fuelGaps: FuelGap[],
+  units: UnitSystem,
+): TripWarning[] {
+  const route = { ...plan.route, warnings: plan.route.warnings.filter((warning) => warning.legIndex >= legIndex) };
+  const remainingGaps = fuelGaps.filter(({ endMile }) => endMile > routeMile);
+  return listPlanWarnings({ ...plan, route }, remainingGaps, units);
+}
+
+/** Why Go plans the trip again first, or null when it does not. */
+export function describeStalePlan(position: PlanPosition, trip: Trip, rig: Rig | null): string | null {
+  const reason = findReplanReason(position, restartIfFinished(trip), rig);
+  return reason === null ? null : t(`navigation.preview.staleReasons.${reason}`);
+}
+
+export function describePlannedRig({ heightIn, lengthFt, weightLb }: Rig, units: UnitSystem): string {
+  const dimensions = [
+    formatInches(heightIn, units, 'compact'),
+    formatLength(lengthFt, units),
+    formatWeight(weightLb, units),
+  ];
+  return t('navigation.preview.routedFor', { dimensions: joinFacts(dimensions) });
+}
