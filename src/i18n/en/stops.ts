@@ -88,7 +88,7 @@ export const stops = {
     },
     covered: { overnight: 'No more nights needed', fuel: 'No more fuel stops needed' },
     coveredMessage: {
-      overnight: 'No day is longer than you asked for.',
+      overnight: 'Each day already ends at one of your stops.',
       fuel: 'Every stretch is within 80% of your range.',
     },
     inTrip: 'Already in your trip',

@@ -1,14 +1,13 @@
 import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
 import type { PlaceSummary, Route } from '../../../shared/api/types';
 import { containsCoordinate } from '../../../shared/geometry/bounds';
-import { getRouteLine, sliceRouteLine } from '../../../shared/geometry/routeLine';
+import { getRouteLine } from '../../../shared/geometry/routeLine';
 import { useDebouncedValue } from '../../../shared/hooks/useDebouncedValue';
-import { AppMap, ROUTE_LINE_WIDTH } from '../../../shared/map/AppMap';
-import { buildWaypointMarker } from '../../../shared/map/WaypointPin';
+import { AppMap } from '../../../shared/map/AppMap';
 import { MapPin } from '../../../shared/map/MapPin';
-import type { EdgeInsets, MapHandle, MapLine, MapMarker, MapViewport } from '../../../shared/services/map';
-import { colors } from '../../../shared/theme';
-import type { FuelGap } from '../../../shared/trip/fuelGaps';
+import { buildRouteLines } from '../../../shared/map/routeLines';
+import { buildWaypointMarker } from '../../../shared/map/WaypointPin';
+import type { EdgeInsets, MapHandle, MapMarker, MapViewport } from '../../../shared/services/map';
 import { isEndpoint } from '../../../shared/trip/waypoints';
 import { usePlaceMarkers } from '../../places/hooks/usePlaceMarkers';
 import type { StopTab } from '../hooks/useStopTab';
@@ -16,22 +15,6 @@ import type { StopTab } from '../hooks/useStopTab';
 /** The map follows the selection once a scroll has rested on it for this long. */
 const PAN_DEBOUNCE_MS = 150;
 const ADDED_PIN_Z_INDEX = 3;
-
-/** The route as solid lines, with a dashed line in place of each fuel gap. */
-function buildRouteLines(route: Route, gaps: readonly FuelGap[]): MapLine[] {
-  const line = getRouteLine(route);
-  const boundaryMiles = [0, ...gaps.flatMap(({ startMile, endMile }) => [startMile, endMile]), Infinity];
-  return boundaryMiles.slice(1).map((endMile, index) => {
-    const isGap = index % 2 === 1;
-    return {
-      id: `route:${index}`,
-      coordinates: sliceRouteLine(line, boundaryMiles[index], endMile),
-      color: isGap ? colors.warning : colors.accent,
-      width: ROUTE_LINE_WIDTH,
-      isDashed: isGap,
-    };
-  });
-}
 
 function buildWaypointMarkers({ waypoints, stops, revealStop }: StopTab): MapMarker[] {
   const addedStops = stops.filter((stop) => stop.waypoint);

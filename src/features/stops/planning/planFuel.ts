@@ -35,6 +35,7 @@ export function planFuel(input: PlanInput & DetourChecks, rig: Rig): PlanInterva
     isCandidate: (stop) => canRefuelAt(stop, rig),
     isExistingStop: ({ id, kind, placeKind }) =>
       (kind === 'fuel' || placeKind === 'fuel') && !unusableStops.some(({ waypoint }) => waypoint?.id === id),
+    existingStopTolerance: 0,
     getStopCost: (stop) => getStationCost(stop, rig),
     // Favors a later station, so that the driver does not top up a tank that is nearly full.
     getEdgeCost: (lengthMi) => FULL_TANK_COST * (1 - lengthMi / getUsableRangeMi(rig)) ** 2,

@@ -1,5 +1,6 @@
 import type { DailyDrivingMaximum, Route, Stop } from '../../../shared/api/types';
 import { getPlaceType, hasHookups, type PlaceType } from '../../places/utils/placeType';
+import { OVERNIGHT_TOLERANCE_RATIO } from '../utils/dayEnds';
 import { buildDayScale } from '../utils/routeScale';
 import { planStops, type DetourChecks, type PlanInput, type PlanInterval } from './planStops';
 
@@ -41,6 +42,7 @@ export function planNights(
     gapTolerance: maximum.value * GAP_TOLERANCE_RATIO,
     isCandidate: ({ fits }) => fits,
     isExistingStop: ({ kind }) => kind === 'overnight',
+    existingStopTolerance: maximum.value * OVERNIGHT_TOLERANCE_RATIO,
     getStopCost: getOvernightCost,
     getEdgeCost: (dayLength) => SHORT_DAY_COST * Math.abs(1 - dayLength / maximum.value) ** SHORT_DAY_EXPONENT,
   });

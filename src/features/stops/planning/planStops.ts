@@ -39,6 +39,8 @@ interface PlanRules extends PathRules {
   isCandidate: (stop: ListedStop) => boolean;
   /** Whether a waypoint of the trip already is a stop of this category. */
   isExistingStop: (waypoint: LocatedWaypoint) => boolean;
+  /** How far past `maxEdgeLength` an existing stop may be without a suggestion before it. */
+  existingStopTolerance: number;
   getStopCost: (stop: ListedStop) => number;
 }
 
@@ -85,19 +87,20 @@ export function planStops(input: PlanInput & DetourChecks, rules: PlanRules): Pl
   const fixedWaypoints = listRemainingWaypoints(input.waypoints).filter(
     (waypoint, index, { length }) => index === 0 || index === length - 1 || rules.isExistingStop(waypoint),
   );
-  const buildWaypointNode = ({ routeMile }: LocatedWaypoint): PathNode => ({
-    position: rules.scale.getPosition(routeMile),
-    detour: 0,
-    cost: 0,
-  });
+  const { getPosition } = rules.scale;
 
   return fixedWaypoints.slice(1).flatMap((end, index) => {
     const start = fixedWaypoints[index];
-    const stops = candidates.filter(({ routeMile }) => routeMile > start.routeMile && routeMile < end.routeMile);
+    const startPosition = getPosition(start.routeMile);
+    const tolerance = rules.isExistingStop(end) ? rules.existingStopTolerance : 0;
+    const endPosition = Math.max(startPosition, getPosition(end.routeMile) - tolerance);
+    const stops = candidates.filter(
+      ({ routeMile }) => routeMile > start.routeMile && getPosition(routeMile) < endPosition,
+    );
     const nodes = [
-      buildWaypointNode(start),
+      { position: startPosition, detour: 0, cost: 0 },
       ...stops.map((stop) => buildStopNode(stop, input, rules)),
-      buildWaypointNode(end),
+      { position: endPosition, detour: 0, cost: 0 },
     ];
     const miles = [start, ...stops, end].map(({ routeMile }) => routeMile);
     return findShortestPath(nodes, rules).map(({ endIndex, isOverlong }, edgeIndex, path): PlanInterval => {

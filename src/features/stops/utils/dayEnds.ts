@@ -2,6 +2,9 @@ import type { DailyDrivingMaximum, Route } from '../../../shared/api/types';
 import type { LocatedWaypoint } from '../../places/utils/routeWaypoints';
 import { buildDayScale } from './routeScale';
 
+/** An overnight waypoint up to this share of a day past the daily maximum still ends that day. */
+export const OVERNIGHT_TOLERANCE_RATIO = 0.1;
+
 export interface DayEnd {
   dayNumber: number;
   routeMile: number;
@@ -9,11 +12,17 @@ export interface DayEnd {
   waypointId: string | null;
 }
 
-/** The miles between `startMile` and `endMile` at which each full day of driving ends. */
-function listFullDayMiles(route: Route, maximum: DailyDrivingMaximum, startMile: number, endMile: number): number[] {
+/** The miles at which each full day ends, from `startMile` to `overnight` or, where that is null, the destination. */
+function listFullDayMiles(
+  route: Route,
+  maximum: DailyDrivingMaximum,
+  startMile: number,
+  overnight: LocatedWaypoint | null,
+): number[] {
   const { getPosition, getRouteMile } = buildDayScale(route, maximum);
   const start = getPosition(startMile);
-  const dayCount = Math.ceil((getPosition(endMile) - start) / maximum.value);
+  const end = getPosition(overnight?.routeMile ?? route.distanceMi);
+  const dayCount = Math.ceil((end - start) / maximum.value - (overnight ? OVERNIGHT_TOLERANCE_RATIO : 0));
   return Array.from({ length: dayCount - 1 }, (_, index) => getRouteMile(start + (index + 1) * maximum.value));
 }
 
@@ -27,10 +36,9 @@ export function findDayEnds(
   return [...overnights, null]
     .flatMap((overnight, index) => {
       const startMile = overnights[index - 1]?.routeMile ?? 0;
-      const endMile = overnight?.routeMile ?? route.distanceMi;
-      const fullDayMiles = maximum ? listFullDayMiles(route, maximum, startMile, endMile) : [];
+      const fullDayMiles = maximum ? listFullDayMiles(route, maximum, startMile, overnight) : [];
       const fullDayEnds = fullDayMiles.map((routeMile) => ({ routeMile, waypointId: null }));
-      return overnight ? [...fullDayEnds, { routeMile: endMile, waypointId: overnight.id }] : fullDayEnds;
+      return overnight ? [...fullDayEnds, { routeMile: overnight.routeMile, waypointId: overnight.id }] : fullDayEnds;
     })
     .map((dayEnd, index) => ({ ...dayEnd, dayNumber: index + 1 }));
 }
