@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Component, type ReactElement, type ReactNode } from 'react';
+import { ConflictDialog } from '../features/account/components/ConflictDialog';
 import { Toast } from '../shared/components/Toast';
 import { navigationRef } from '../shared/navigation/navigationRef';
 import { FailureScreen } from './FailureScreen';
@@ -30,13 +31,14 @@ class ScreenErrorBoundary extends Component<ScreenLayoutProps, { hasFailed: bool
   }
 }
 
-/** Wraps every screen. The toast is inside it, since iOS presents modal screens above the root view. */
+/** Wraps every screen. The toast and dialog are inside it, since iOS presents modal screens above the root view. */
 export function ScreenLayout({ children }: ScreenLayoutProps): ReactElement {
   const isFocused = useIsFocused();
   return (
     <ScreenErrorBoundary>
       {children}
       {isFocused && <Toast />}
+      {isFocused && <ConflictDialog />}
     </ScreenErrorBoundary>
   );
 }

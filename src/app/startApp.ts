@@ -1,5 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { startSignInPrompt } from '../features/account/startSignInPrompt';
 import { startCarDashboard } from '../features/car/startCarDashboard';
 import { startGuidance } from '../features/navigation/startGuidance';
 import { startConnectionMonitor } from '../shared/api/connectionMonitor';
@@ -39,6 +40,7 @@ export async function startApp(services: Services): Promise<Unsubscribe> {
     startServerEvents(services.apiUrl),
     startGuidance(services),
     startCarDashboard(services),
+    startSignInPrompt(),
   ];
   return () => stopFunctions.forEach((stop) => stop());
 }

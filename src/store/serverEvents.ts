@@ -65,7 +65,7 @@ export function startServerEvents(apiUrl: string): Unsubscribe {
   let disconnect: Unsubscribe | undefined;
 
   const updateConnection = (): void => {
-    const token = getIsOffline() ? null : useSessionStore.getState().token;
+    const token = getIsOffline() ? null : (useSessionStore.getState().credentials?.token ?? null);
     if (token !== connectedToken) {
       disconnect?.();
       connectedToken = token;

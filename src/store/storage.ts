@@ -13,8 +13,14 @@ export interface StoredRecord<State> {
   version: number;
 }
 
-/** Values whose last write failed, by key. */
-const unsavedValues = new Map<StorageKey, string>();
+interface UnsavedValue {
+  json: string;
+  /** Resolves with whether the write succeeded. */
+  write: Promise<boolean>;
+}
+
+/** Values whose last write is in progress or has failed, by key. */
+const unsavedValues = new Map<StorageKey, UnsavedValue>();
 
 function parseRecord<State>(key: string, json: string): State {
   const { state, version } = JSON.parse(json) as StoredRecord<State>;
@@ -24,17 +30,33 @@ function parseRecord<State>(key: string, json: string): State {
   return state;
 }
 
-async function writeEntries(entries: [StorageKey, string][]): Promise<boolean> {
-  entries.forEach(([key, json]) => unsavedValues.set(key, json));
-  try {
-    await AsyncStorage.multiSet(entries);
-  } catch {
-    const retryWrites = (): void => void (unsavedValues.size > 0 && writeEntries([...unsavedValues]));
-    showToast({ message: t('common.saveFailed'), action: { label: t('common.tryAgain'), onPress: retryWrites } });
-    return false;
-  }
-  entries.filter(([key, json]) => unsavedValues.get(key) === json).forEach(([key]) => unsavedValues.delete(key));
-  return true;
+function writeJson(key: StorageKey, json: string): Promise<boolean> {
+  const write = AsyncStorage.multiSet([[key, json]]).then(
+    () => {
+      if (unsavedValues.get(key)?.json === json) {
+        unsavedValues.delete(key);
+      }
+      return true;
+    },
+    () => {
+      const action = { label: t('common.tryAgain'), onPress: (): void => void flushWrites() };
+      showToast({ message: t('common.saveFailed'), action });
+      return false;
+    },
+  );
+  unsavedValues.set(key, { json, write });
+  return write;
+}
+
+async function flushWrite(key: StorageKey): Promise<boolean> {
+  const isSaved = await unsavedValues.get(key)?.write;
+  const unsavedValue = unsavedValues.get(key);
+  return isSaved || unsavedValue === undefined || writeJson(key, unsavedValue.json);
+}
+
+/** Waits for the writes in progress and repeats the failed ones. Resolves with whether all have succeeded. */
+export async function flushWrites(): Promise<boolean> {
+  return (await Promise.all([...unsavedValues.keys()].map(flushWrite))).every(Boolean);
 }
 
 export async function readRecord<State>(key: StorageKey): Promise<State | null> {
@@ -56,12 +78,23 @@ export async function readRecords<State>(prefix: StorageKey): Promise<State[]> {
 /** Resolves with whether the write succeeded. A failure shows a toast that offers a retry. */
 export function writeRecord<State>(key: StorageKey, state: State): Promise<boolean> {
   const record: StoredRecord<State> = { state, version: STORAGE_VERSION };
-  return writeEntries([[key, JSON.stringify(record)]]);
+  return writeJson(key, JSON.stringify(record));
 }
 
-export async function removeRecords(keys: StorageKey[]): Promise<void> {
+async function removeKeys(keys: StorageKey[]): Promise<void> {
   keys.forEach((key) => unsavedValues.delete(key));
   if (keys.length > 0) {
-    await AsyncStorage.multiRemove(keys).catch(() => showToast({ message: t('common.saveFailed') }));
+    await AsyncStorage.multiRemove(keys);
   }
+}
+
+/** A failure shows a toast. */
+export function removeRecords(keys: StorageKey[]): Promise<void> {
+  return removeKeys(keys).catch(() => showToast({ message: t('common.saveFailed') }));
+}
+
+/** Removes every stored or unsaved value under `prefix`. Rejects on failure. */
+export async function eraseRecords(prefix: StorageKey): Promise<void> {
+  const storedKeys = await listKeys(prefix);
+  await removeKeys([...storedKeys, ...[...unsavedValues.keys()].filter((key) => key.startsWith(prefix))]);
 }

@@ -1,7 +1,11 @@
-import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
+import type { AxiosResponse, InternalAxiosRequestConfig } from 'axios';
 import { httpClient } from '../shared/api/httpClient';
 import type { RouteRequest } from '../shared/api/types';
 import { buildRoute } from './builders';
+import { fakeAccountServer } from './fakeAccountServer';
+import { buildHttpError, buildNetworkError } from './httpErrors';
+
+export { buildHttpError, buildNetworkError };
 
 export interface RecordedRequest {
   /** Method and path, such as "POST /route". */
@@ -23,15 +27,6 @@ export interface FakeApi {
   setReachable(isReachable: boolean): void;
 }
 
-export function buildHttpError(status: number, body: object = {}): AxiosError {
-  const data = { code: 'test_error', message: `Status ${status}`, fieldErrors: {}, ...body };
-  return new AxiosError(`Status ${status}`, undefined, undefined, undefined, { status, data } as AxiosResponse);
-}
-
-export function buildNetworkError(): AxiosError {
-  return new AxiosError('Network Error', AxiosError.ERR_NETWORK);
-}
-
 function matchesEndpoint(pattern: string, endpoint: string): boolean {
   return new RegExp(`^${pattern.replaceAll('*', '[^/]+')}$`).test(endpoint);
 }
@@ -43,7 +38,7 @@ export function installFakeApi(initialHandlers: Handlers = {}): FakeApi {
   let routeCount = 0;
   const handlers: Handlers = {
     'GET /health': () => ({}),
-    'POST /auth/guest': () => ({ token: 'guest-token' }),
+    ...fakeAccountServer.handlers,
     'POST /route': ({ body }) =>
       buildRoute((body as RouteRequest).waypoints, { routeId: `planned-route-${++routeCount}` }),
     'GET /places/along': () => ({ stops: [], isComplete: true }),

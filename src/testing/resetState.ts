@@ -5,7 +5,9 @@ import { queryClient } from '../shared/api/queryClient';
 import { hideToast } from '../shared/toast';
 import { resetPersistedStores } from '../store/persistedStore';
 import { useSessionStore } from '../store/session/sessionStore';
+import { eraseRecords } from '../store/storage';
 import { useTripStore } from '../store/trips/tripStore';
+import { fakeAccountServer } from './fakeAccountServer';
 import { secureStorageItems } from './fakeServices';
 
 /** Discards what the app holds in memory and keeps its storage, as ending the process does. */
@@ -19,7 +21,7 @@ export async function resetMemory(): Promise<void> {
   queryClient.clear();
   onlineManager.setOnline(true);
   hideToast();
-  await AsyncStorage.clear();
+  await Promise.all([eraseRecords('account/'), eraseRecords('device/')]);
   await AsyncStorage.multiSet(entries as [string, string][]);
 }
 
@@ -28,4 +30,5 @@ export async function resetState(): Promise<void> {
   await resetMemory();
   await AsyncStorage.clear();
   secureStorageItems.clear();
+  fakeAccountServer.deleteAccounts();
 }

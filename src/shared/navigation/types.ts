@@ -25,7 +25,7 @@ export type RootStackParamList = {
   FreeDrive: undefined;
   Paywall: undefined;
   Settings: undefined;
-  SignIn: { isSessionExpired?: boolean } | undefined;
+  SignIn: undefined;
   About: undefined;
 };
 

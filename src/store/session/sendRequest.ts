@@ -1,22 +1,58 @@
 import type { AxiosRequestConfig } from 'axios';
-import { ApiError } from '../../shared/api/ApiError';
+import { t } from '../../i18n';
+import { ApiError, UserFacingError } from '../../shared/api/ApiError';
 import { sendPublicRequest } from '../../shared/api/httpClient';
-import { acquireToken, discardToken } from './sessionStore';
+import { getIsGuidanceRunning } from '../guidance/guidedTrip';
+import { acquireCredentials, acquireGuidanceToken, runWithSessionLock } from './acquireCredentials';
+import { getIsSessionExpired, removeCredentials, useSessionStore } from './sessionStore';
 
-function sendWithToken<ResponseBody>(config: AxiosRequestConfig, token: string): Promise<ResponseBody> {
-  return sendPublicRequest({ ...config, headers: { Authorization: `Bearer ${token}` } });
+export function sendWithToken<ResponseBody>(config: AxiosRequestConfig, token: string | null): Promise<ResponseBody> {
+  return sendPublicRequest({ ...config, headers: token === null ? {} : { Authorization: `Bearer ${token}` } });
 }
 
-/** Sends a request with the session's bearer token. Rejects with `ApiError` or `OfflineError`. */
+async function acquireToken({ url }: AxiosRequestConfig): Promise<string> {
+  // A driver cannot sign in while driving, and still needs a new route after a missed turn.
+  if (url === '/route' && getIsSessionExpired() && getIsGuidanceRunning()) {
+    return acquireGuidanceToken();
+  }
+  return (await acquireCredentials()).token;
+}
+
+function discardToken(token: string): Promise<void> {
+  return runWithSessionLock(async () => {
+    if (useSessionStore.getState().credentials?.token === token) {
+      await removeCredentials();
+    }
+  });
+}
+
+/**
+ * Sends a request with the session's bearer token, and renews a guest's session after a 401.
+ * Rejects with a `UserFacingError`, also when the account's data was erased during the request.
+ */
 export async function sendRequest<ResponseBody>(config: AxiosRequestConfig): Promise<ResponseBody> {
-  const token = await acquireToken();
+  const { generation } = useSessionStore.getState();
+
+  const assertSameGeneration = (): void => {
+    const session = useSessionStore.getState();
+    if (session.isErasing || session.generation !== generation) {
+      throw new UserFacingError(t('account.signOut.done'));
+    }
+  };
+  const sendInGeneration = (token: string): Promise<ResponseBody> => {
+    assertSameGeneration();
+    return sendWithToken<ResponseBody>(config, token).finally(assertSameGeneration);
+  };
+
+  assertSameGeneration();
+  const token = await acquireToken(config);
   try {
-    return await sendWithToken(config, token);
+    return await sendInGeneration(token);
   } catch (error) {
     if (!(error instanceof ApiError && error.status === 401)) {
       throw error;
     }
-    discardToken(token);
-    return sendWithToken(config, await acquireToken());
+    await discardToken(token);
+    return sendInGeneration(await acquireToken(config));
   }
 }

@@ -1,40 +1,80 @@
 import { create } from 'zustand';
-import { sendPublicRequest } from '../../shared/api/httpClient';
 import type { SecureStorageService } from '../../shared/services/device';
+import { createPersistedStore } from '../persistedStore';
 
-const SECURE_STORAGE_KEY = 'session';
+const SECURE_STORAGE_KEY = 'credentials';
 
-export const useSessionStore = create<{ token: string | null }>(() => ({ token: null }));
+export interface Credentials {
+  accountId: string;
+  token: string;
+}
 
-let tokenStorage: SecureStorageService | null = null;
-let pendingGuestToken: Promise<string> | null = null;
+interface Account {
+  accountId: string | null;
+  /** Null for a guest. */
+  email: string | null;
+}
 
+interface SessionState {
+  /** Null before the first session and after a 401. */
+  credentials: Credentials | null;
+  /** A guest's token that plans routes during guidance while the account's session is expired. */
+  guidanceToken: string | null;
+  /** Incremented when the account's data is erased. Work that began in an earlier generation must store nothing. */
+  generation: number;
+  isErasing: boolean;
+}
+
+/** The owner of the `account/` keys. It outlives an expired session. */
+export const useAccountStore = createPersistedStore<Account>('device/account', { accountId: null, email: null });
+
+export const useSessionStore = create<SessionState>(() => ({
+  credentials: null,
+  guidanceToken: null,
+  generation: 0,
+  isErasing: false,
+}));
+
+let credentialStorage: SecureStorageService;
+
+/** Requires a hydrated `useAccountStore`. */
 export async function hydrateSession(secureStorage: SecureStorageService): Promise<void> {
-  tokenStorage = secureStorage;
-  useSessionStore.setState({ token: await secureStorage.getItem(SECURE_STORAGE_KEY) });
-}
-
-async function createGuestSession(): Promise<string> {
-  const { token } = await sendPublicRequest<{ token: string }>({ method: 'POST', url: '/auth/guest' });
-  await tokenStorage?.setItem(SECURE_STORAGE_KEY, token);
-  useSessionStore.setState({ token });
-  return token;
-}
-
-/** Returns the session's token, creating a guest session if there is none. */
-export async function acquireToken(): Promise<string> {
-  const { token } = useSessionStore.getState();
-  if (token !== null) {
-    return token;
+  credentialStorage = secureStorage;
+  const json = await secureStorage.getItem(SECURE_STORAGE_KEY);
+  const credentials = json === null ? null : (JSON.parse(json) as Credentials);
+  // The iOS keychain keeps the credentials of an earlier installation.
+  if (credentials?.accountId === useAccountStore.getState().accountId) {
+    useSessionStore.setState({ credentials });
   }
-  pendingGuestToken ??= createGuestSession().finally(() => {
-    pendingGuestToken = null;
-  });
-  return pendingGuestToken;
 }
 
-export function discardToken(token: string): void {
-  if (useSessionStore.getState().token === token) {
-    useSessionStore.setState({ token: null });
-  }
+export async function saveSession({ accountId, token }: Credentials, email: string | null): Promise<void> {
+  const credentials = { accountId, token };
+  await credentialStorage.setItem(SECURE_STORAGE_KEY, JSON.stringify(credentials));
+  useSessionStore.setState({ credentials, guidanceToken: null });
+  useAccountStore.setState({ accountId, email });
+}
+
+export async function removeCredentials(): Promise<void> {
+  useSessionStore.setState({ credentials: null, guidanceToken: null });
+  await credentialStorage.removeItem(SECURE_STORAGE_KEY);
+}
+
+/** The signed-in driver's address, also while the session is expired. Null for a guest. */
+export function useAccountEmail(): string | null {
+  return useAccountStore((account) => account.email);
+}
+
+function isSessionExpired({ credentials, isErasing }: SessionState, email: string | null): boolean {
+  return email !== null && credentials === null && !isErasing;
+}
+
+/** True from a signed-in driver's 401 until the next sign-in or sign-out. */
+export function getIsSessionExpired(): boolean {
+  return isSessionExpired(useSessionStore.getState(), useAccountStore.getState().email);
+}
+
+export function useIsSessionExpired(): boolean {
+  const email = useAccountEmail();
+  return useSessionStore((session) => isSessionExpired(session, email));
 }

@@ -1,0 +1,98 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { BackButton } from '../../../shared/components/BackButton';
+import { Button } from '../../../shared/components/Button';
+import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
+import { ErrorCard } from '../../../shared/components/ErrorCard';
+import { Screen } from '../../../shared/components/Screen';
+import { TextField } from '../../../shared/components/TextField';
+import { isOtherAccount, requestSignInCode } from '../../../store/session/accountActions';
+import { useAccountEmail, useIsSessionExpired } from '../../../store/session/sessionStore';
+import { useSyncStatusStore } from '../../../store/sync/syncStatus';
+import { emailFormSchema, getFieldMessage } from '../utils/signInInput';
+import { IconHeading } from './IconHeading';
+
+interface EmailStepProps {
+  initialEmail: string;
+  onCodeSent: (email: string) => void;
+}
+
+export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactElement {
+  const { t } = useTranslation();
+  const isSessionExpired = useIsSessionExpired();
+  const accountEmail = useAccountEmail();
+  const unsentCount = useSyncStatusStore((status) => status.unsentCount);
+  const [unconfirmedEmail, setUnconfirmedEmail] = useState<string | null>(null);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(emailFormSchema),
+    defaultValues: { email: initialEmail },
+  });
+  const { field, fieldState } = useController({ control, name: 'email' });
+  const codeRequest = useMutation({ mutationFn: requestSignInCode });
+  const serverMessage = getFieldMessage(codeRequest.error, 'email');
+
+  const sendCode = (email: string): void => {
+    setUnconfirmedEmail(null);
+    codeRequest.mutate({ email }, { onSuccess: () => onCodeSent(email) });
+  };
+  const submitForm = handleSubmit(({ email }) => {
+    if (isOtherAccount(email) && unsentCount > 0) {
+      setUnconfirmedEmail(email);
+    } else if (!codeRequest.isPending) {
+      sendCode(email);
+    }
+  });
+  const changeEmail = (text: string): void => {
+    field.onChange(text);
+    if (codeRequest.isError) {
+      codeRequest.reset();
+    }
+  };
+
+  return (
+    <Screen
+      title={t('account.signIn.title')}
+      leading={<BackButton kind="close" />}
+      footer={
+        <Button label={t('account.signIn.sendCode')} isBusy={codeRequest.isPending} onPress={() => void submitForm()} />
+      }
+    >
+      <IconHeading
+        icon={isSessionExpired ? 'account-clock-outline' : 'cellphone-link'}
+        title={t(isSessionExpired ? 'account.signIn.expiredHeadline' : 'account.signIn.headline')}
+        message={t(isSessionExpired ? 'account.signIn.expiredIntroduction' : 'account.signIn.introduction')}
+      />
+      <TextField
+        autoFocus={!isSessionExpired}
+        label={t('account.signIn.email')}
+        placeholder={t('account.signIn.emailPlaceholder')}
+        error={fieldState.error?.message ?? serverMessage}
+        autoCapitalize="none"
+        autoComplete="email"
+        autoCorrect={false}
+        enterKeyHint="send"
+        inputMode="email"
+        value={field.value}
+        onChangeText={changeEmail}
+        onSubmitEditing={() => void submitForm()}
+      />
+      {codeRequest.isError && serverMessage === undefined && (
+        <ErrorCard title={t('account.signIn.sendFailed')} error={codeRequest.error} />
+      )}
+      {unconfirmedEmail !== null && (
+        <ConfirmDialog
+          isVisible
+          isDestructive
+          title={t('account.signIn.switchTitle')}
+          message={t('account.unsentWarning', { count: unsentCount, email: accountEmail })}
+          confirmLabel={t('account.signIn.switchConfirm')}
+          onConfirm={() => sendCode(unconfirmedEmail)}
+          onCancel={() => setUnconfirmedEmail(null)}
+        />
+      )}
+    </Screen>
+  );
+}

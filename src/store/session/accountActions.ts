@@ -1,0 +1,68 @@
+import { sendPublicRequest } from '../../shared/api/httpClient';
+import { queryClient } from '../../shared/api/queryClient';
+import type { components } from '../../shared/api/schema';
+import { resetPersistedStores } from '../persistedStore';
+import { eraseRecords } from '../storage';
+import { useTripStore } from '../trips/tripStore';
+import { runWithSessionLock } from './acquireCredentials';
+import { sendRequest, sendWithToken } from './sendRequest';
+import { removeCredentials, saveSession, useAccountStore, useSessionStore } from './sessionStore';
+
+type Schemas = components['schemas'];
+
+/** The owner is cleared last. An interrupted erasure leaves an expired session, whose data no other account gets. */
+async function eraseAccountData(): Promise<void> {
+  useSessionStore.setState(({ generation }) => ({ generation: generation + 1, isErasing: true }));
+  try {
+    await removeCredentials();
+    resetPersistedStores('account/');
+    useTripStore.setState(useTripStore.getInitialState());
+    await eraseRecords('account/');
+    useAccountStore.setState(useAccountStore.getInitialState());
+  } finally {
+    queryClient.clear();
+    useSessionStore.setState({ isErasing: false });
+  }
+}
+
+/** True when signing in as the normalized `email` erases another account's data from this phone. */
+export function isOtherAccount(email: string): boolean {
+  const currentEmail = useAccountStore.getState().email;
+  return currentEmail !== null && currentEmail !== email;
+}
+
+export async function requestSignInCode(data: Schemas['CodeRequest']): Promise<void> {
+  await sendPublicRequest({ method: 'POST', url: '/auth/code', data });
+}
+
+/** The request carries the guest's token, which makes the server move the guest's data into the account. */
+export function signIn(data: Schemas['VerifyRequest']): Promise<void> {
+  return runWithSessionLock(async () => {
+    const { credentials, guidanceToken } = useSessionStore.getState();
+    const session = await sendWithToken<Schemas['AccountSession']>(
+      { method: 'POST', url: '/auth/verify', data },
+      credentials?.token ?? guidanceToken,
+    );
+    if (isOtherAccount(session.email)) {
+      await eraseAccountData();
+    }
+    await saveSession(session, session.email);
+  });
+}
+
+/** Also works offline: the only copy of the token is erased, and the server's session expires unused. */
+export function signOut(): Promise<void> {
+  return runWithSessionLock(() => {
+    const { credentials } = useSessionStore.getState();
+    if (credentials !== null) {
+      sendWithToken({ method: 'POST', url: '/auth/sign-out' }, credentials.token).catch(() => undefined);
+    }
+    return eraseAccountData();
+  });
+}
+
+/** Erases nothing on the phone unless the server confirms the deletion. */
+export async function deleteAccount(): Promise<void> {
+  await sendRequest({ method: 'DELETE', url: '/account' });
+  await runWithSessionLock(eraseAccountData);
+}

@@ -1,0 +1,22 @@
+import type { RigProfile } from '../../shared/api/types';
+import { createPersistedStore } from '../persistedStore';
+
+export type Conflict =
+  | { kind: 'tripCopied'; title: string; copyTitle: string }
+  | { kind: 'tripKept'; title: string }
+  | { kind: 'rigReplaced'; replacedRig: RigProfile };
+
+const useConflictStore = createPersistedStore<{ conflicts: Conflict[] }>('account/conflicts', { conflicts: [] });
+
+/** The oldest conflict that the driver has not acknowledged. */
+export function useNextConflict(): Conflict | undefined {
+  return useConflictStore((state) => state.conflicts[0]);
+}
+
+export function addConflict(conflict: Conflict): void {
+  useConflictStore.setState(({ conflicts }) => ({ conflicts: [...conflicts, conflict] }));
+}
+
+export function dismissConflict(conflict: Conflict): void {
+  useConflictStore.setState(({ conflicts }) => ({ conflicts: conflicts.filter((other) => other !== conflict) }));
+}
