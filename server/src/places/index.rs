@@ -26,7 +26,7 @@ pub(super) struct StoredTile {
     pub tile_id: TileId,
     pub source: TileSource,
     /// Sorted by id, duplicates included.
-    pub records: Vec<Arc<Place>>,
+    pub records: Box<[Arc<Place>]>,
 }
 
 #[derive(Clone, Default)]
@@ -70,7 +70,7 @@ impl PlaceIndex {
 
     /// Sorts `places`, and reuses this index's allocation of each unchanged one. A new import of
     /// the country therefore needs little more memory than the old one.
-    pub(super) fn intern_records(&self, tile_id: TileId, places: Vec<Place>) -> Vec<Arc<Place>> {
+    pub(super) fn intern_records(&self, tile_id: TileId, places: Vec<Place>) -> Box<[Arc<Place>]> {
         let records = self.get_records(tile_id);
         places
             .into_iter()
@@ -84,11 +84,12 @@ impl PlaceIndex {
             .collect()
     }
 
-    /// Builds the next version. The neighbors of an updated tile are indexed again too, since
+    /// Builds the next version. The neighbors of a changed tile are indexed again too, since
     /// duplicates can lie on both sides of a tile border.
     pub(super) fn apply_updates(&self, version: i64, updates: Vec<StoredTile>) -> Self {
         let affected_tile_ids = updates
             .iter()
+            .filter(|tile| &*tile.records != self.get_records(tile.tile_id))
             .flat_map(|tile| TileId::intersecting(build_duplicate_search_bounds(tile.tile_id)))
             .unique()
             .collect_vec();

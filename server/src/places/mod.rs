@@ -12,6 +12,7 @@ mod model;
 mod name_search;
 mod overpass;
 mod parser;
+mod point_set;
 mod rounding;
 mod sphere;
 mod store;

@@ -1,12 +1,8 @@
 //! The 0.5° grid by which places are fetched, stored and indexed.
 
-use std::sync::Arc;
-
-use rstar::primitives::GeomWithData;
-use rstar::{AABB, RTree};
+use rstar::AABB;
 use serde::{Deserialize, Serialize};
 
-use super::Place;
 use crate::geometry::Coordinate;
 
 const TILE_SIZE_DEG: f64 = 0.5;
@@ -15,14 +11,6 @@ const COLUMN_COUNT: i32 = 720;
 
 /// A box of `[lon, lat]` points.
 pub type Bounds = AABB<[f64; 2]>;
-
-pub type PlaceTree = RTree<GeomWithData<[f64; 2], Arc<Place>>>;
-
-pub fn build_place_tree<'a>(places: impl Iterator<Item = &'a Arc<Place>>) -> PlaceTree {
-    let entries =
-        places.map(|place| GeomWithData::new(place.coordinate().to_index_point(), place.clone()));
-    RTree::bulk_load(entries.collect())
-}
 
 /// Row-major index of a tile, from 90° S, 180° W.
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Hash, Serialize, Deserialize)]

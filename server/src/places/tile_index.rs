@@ -6,8 +6,9 @@ use itertools::Itertools;
 
 use super::duplicates::ResolvedPlace;
 use super::model::Hookups;
+use super::point_set::PointSet;
 use super::sphere::SpherePoint;
-use super::tile::{Bounds, PlaceTree, build_place_tree};
+use super::tile::Bounds;
 use super::{Place, PlaceId, StopCategory};
 
 /// What Explore compares, stored contiguously since it scans thousands of entries.
@@ -20,10 +21,10 @@ pub(super) struct CampEntry {
 
 pub(super) struct TileIndex {
     /// Sorted by id.
-    places: Vec<ResolvedPlace>,
-    fuel_tree: PlaceTree,
-    overnight_tree: PlaceTree,
-    pub camps: Vec<CampEntry>,
+    places: Box<[ResolvedPlace]>,
+    fuel_places: PointSet,
+    overnight_places: PointSet,
+    pub camps: Box<[CampEntry]>,
     /// All normalized names, so that name search can skip the tile with one substring test.
     pub joined_names: String,
 }
@@ -31,16 +32,16 @@ pub(super) struct TileIndex {
 impl TileIndex {
     pub fn new(mut places: Vec<ResolvedPlace>) -> Self {
         places.sort_by_key(|resolved| resolved.place.summary.id);
-        let build_tree = |category| {
-            build_place_tree(filter_listed(&places).filter(|place| place.is_in_category(category)))
+        let select_category = |category| {
+            PointSet::new(filter_listed(&places).filter(|place| place.is_in_category(category)))
         };
         let joined_names = filter_listed(&places)
             .map(|place| &place.identity.normalized_name)
             .unique()
             .join(" ");
         Self {
-            fuel_tree: build_tree(StopCategory::Fuel),
-            overnight_tree: build_tree(StopCategory::Overnight),
+            fuel_places: select_category(StopCategory::Fuel),
+            overnight_places: select_category(StopCategory::Overnight),
             camps: filter_listed(&places)
                 .filter(|place| place.summary.kind.is_camping())
                 .map(|place| CampEntry {
@@ -51,7 +52,7 @@ impl TileIndex {
                 })
                 .collect(),
             joined_names,
-            places,
+            places: places.into(),
         }
     }
 
@@ -60,11 +61,11 @@ impl TileIndex {
         bounds: Bounds,
         category: StopCategory,
     ) -> impl Iterator<Item = &Arc<Place>> {
-        let tree = match category {
-            StopCategory::Fuel => &self.fuel_tree,
-            StopCategory::Overnight => &self.overnight_tree,
+        let places = match category {
+            StopCategory::Fuel => &self.fuel_places,
+            StopCategory::Overnight => &self.overnight_places,
         };
-        tree.locate_in_envelope(bounds).map(|entry| &entry.data)
+        places.find_places(bounds)
     }
 
     pub fn find_place(&self, id: PlaceId) -> Option<&Arc<Place>> {

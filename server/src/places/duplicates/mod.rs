@@ -11,7 +11,7 @@ use std::sync::Arc;
 use itertools::Itertools;
 
 use super::model::{NameQuality, OvernightOption};
-use super::tile::{PlaceTree, build_place_tree};
+use super::point_set::PointSet;
 use super::{Place, PlaceKind};
 use crate::geometry::build_envelope;
 use merge::{is_alternative_fuel_only, merge_attributes};
@@ -40,11 +40,11 @@ pub struct ResolvedPlace {
 
 /// Visits `records` from best to worst, and lists each one that duplicates no listed record.
 pub fn resolve_duplicates<'a>(records: impl Iterator<Item = &'a Arc<Place>>) -> Vec<ResolvedPlace> {
-    let tree = build_place_tree(records);
+    let records = PointSet::new(records);
     let mut listed_ids = HashSet::new();
     let mut resolved_places = Vec::new();
-    for record in sort_best_first(tree.iter().map(|entry| &entry.data)) {
-        let duplicates = find_duplicates(record, &tree);
+    for record in sort_best_first(records.list_places()) {
+        let duplicates = find_duplicates(record, &records);
         let is_listed = !record.is_unnamed_station()
             && !duplicates
                 .iter()
@@ -61,9 +61,9 @@ pub fn resolve_duplicates<'a>(records: impl Iterator<Item = &'a Arc<Place>>) -> 
     resolved_places
 }
 
-fn find_duplicates<'a>(record: &Place, tree: &'a PlaceTree) -> Vec<&'a Arc<Place>> {
+fn find_duplicates<'a>(record: &Place, records: &'a PointSet) -> Vec<&'a Arc<Place>> {
     let bounds = build_envelope(&[record.coordinate()], MAX_DUPLICATE_DISTANCE_M);
-    let nearby_records = tree.locate_in_envelope(bounds).map(|entry| &entry.data);
+    let nearby_records = records.find_places(bounds);
     sort_best_first(nearby_records.filter(|other| are_duplicates(record, other)))
 }
 
