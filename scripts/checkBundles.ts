@@ -3,12 +3,10 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-const FORBIDDEN_SOURCE_PREFIXES = [
-  '/dev/',
-  '/e2e/',
-  '/src/testing/',
-  '/node_modules/react-native-web/',
-  '/node_modules/maplibre-gl/',
+const FORBIDDEN_SOURCE_PATTERNS = [
+  /^\/(bench|dev|e2e)\//,
+  /^\/src\/(.*\/)?testing\//,
+  /^\/node_modules\/(maplibre-gl|react-native-web)\//,
 ];
 
 function readBundleSources(platform: string): string[] {
@@ -21,7 +19,7 @@ function readBundleSources(platform: string): string[] {
 for (const platform of ['ios', 'android']) {
   const sources = readBundleSources(platform);
   const forbiddenSources = sources.filter((source) =>
-    FORBIDDEN_SOURCE_PREFIXES.some((prefix) => source.startsWith(prefix)),
+    FORBIDDEN_SOURCE_PATTERNS.some((pattern) => pattern.test(source)),
   );
   assert(sources.includes('/index.ts'), `The ${platform} bundle lacks index.ts`);
   assert.deepEqual(forbiddenSources, []);
