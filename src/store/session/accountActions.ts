@@ -1,14 +1,12 @@
 import { sendPublicRequest } from '../../shared/api/httpClient';
 import { queryClient } from '../../shared/api/queryClient';
-import type { components } from '../../shared/api/schema';
+import type { AccountSession, CodeRequest, VerifyRequest } from '../../shared/api/types';
 import { resetPersistedStores } from '../persistedStore';
 import { eraseRecords } from '../storage';
 import { useTripStore } from '../trips/tripStore';
 import { runWithSessionLock } from './acquireCredentials';
 import { sendRequest, sendWithToken } from './sendRequest';
 import { removeCredentials, saveSession, useAccountStore, useSessionStore } from './sessionStore';
-
-type Schemas = components['schemas'];
 
 /** The owner is cleared last. An interrupted erasure leaves an expired session, whose data no other account gets. */
 async function eraseAccountData(): Promise<void> {
@@ -31,15 +29,15 @@ export function isOtherAccount(email: string): boolean {
   return currentEmail !== null && currentEmail !== email;
 }
 
-export async function requestSignInCode(data: Schemas['CodeRequest']): Promise<void> {
+export async function requestSignInCode(data: CodeRequest): Promise<void> {
   await sendPublicRequest({ method: 'POST', url: '/auth/code', data });
 }
 
 /** The request carries the guest's token, which makes the server move the guest's data into the account. */
-export function signIn(data: Schemas['VerifyRequest']): Promise<void> {
+export function signIn(data: VerifyRequest): Promise<void> {
   return runWithSessionLock(async () => {
     const { credentials, guidanceToken } = useSessionStore.getState();
-    const session = await sendWithToken<Schemas['AccountSession']>(
+    const session = await sendWithToken<AccountSession>(
       { method: 'POST', url: '/auth/verify', data },
       credentials?.token ?? guidanceToken,
     );

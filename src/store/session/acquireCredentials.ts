@@ -2,13 +2,13 @@ import pLimit from 'p-limit';
 import { t } from '../../i18n';
 import { UserFacingError } from '../../shared/api/ApiError';
 import { sendPublicRequest } from '../../shared/api/httpClient';
-import type { components } from '../../shared/api/schema';
+import type { GuestSession } from '../../shared/api/types';
 import { getIsSessionExpired, saveSession, useSessionStore, type Credentials } from './sessionStore';
 
 /** Runs session changes one at a time, so that a guest's renewal cannot overwrite a concurrent sign-in. */
 export const runWithSessionLock = pLimit(1);
 
-function createGuest(): Promise<components['schemas']['GuestSession']> {
+function createGuest(): Promise<GuestSession> {
   return sendPublicRequest({ method: 'POST', url: '/auth/guest' });
 }
 

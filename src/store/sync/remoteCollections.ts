@@ -1,10 +1,16 @@
 import type { AxiosRequestConfig } from 'axios';
-import type { components } from '../../shared/api/schema';
-import type { RigProfile, Trip } from '../../shared/api/types';
+import type {
+  RigList,
+  RigProfile,
+  RigWrite,
+  SyncedRig,
+  SyncedTrip,
+  Trip,
+  TripList,
+  TripWrite,
+} from '../../shared/api/types';
 import { buildUnknownVersion } from './Replica';
 import type { RecordVersion, RemoteCollection } from './types';
-
-type Schemas = components['schemas'];
 
 export type RequestSender = <ResponseBody>(config: AxiosRequestConfig) => Promise<ResponseBody>;
 
@@ -18,7 +24,7 @@ function parseVersion<Body extends { id: string; revision: number }>(
 export function createRemoteTrips(sendRequest: RequestSender): RemoteCollection<Trip> {
   return {
     async listChanges(since) {
-      const { trips, tombstones, cursor } = await sendRequest<Schemas['TripList']>({
+      const { trips, tombstones, cursor } = await sendRequest<TripList>({
         url: '/trips',
         params: { since },
       });
@@ -31,8 +37,8 @@ export function createRemoteTrips(sendRequest: RequestSender): RemoteCollection<
         await sendRequest({ method: 'DELETE', url: `/trips/${encodeURIComponent(id)}`, params: { baseRevision } });
         return buildUnknownVersion(id);
       }
-      const data: Schemas['TripWrite'] = { ...trip, baseRevision };
-      return parseVersion(await sendRequest<Schemas['SyncedTrip']>({ method: 'PUT', url: '/trips', data }));
+      const data: TripWrite = { ...trip, baseRevision };
+      return parseVersion(await sendRequest<SyncedTrip>({ method: 'PUT', url: '/trips', data }));
     },
   };
 }
@@ -40,11 +46,11 @@ export function createRemoteTrips(sendRequest: RequestSender): RemoteCollection<
 /** An account gains a rig from each guest who signs in. The collection holds only the one that `selectRig` returns. */
 export function createRemoteRigs(
   sendRequest: RequestSender,
-  selectRig: (rigs: Schemas['SyncedRig'][]) => Schemas['SyncedRig'] | undefined,
+  selectRig: (rigs: SyncedRig[]) => SyncedRig | undefined,
 ): RemoteCollection<RigProfile> {
   return {
     async listChanges() {
-      const rig = selectRig((await sendRequest<Schemas['RigList']>({ url: '/rigs' })).rigs);
+      const rig = selectRig((await sendRequest<RigList>({ url: '/rigs' })).rigs);
       return { versions: rig ? [parseVersion(rig)] : [], cursor: 0 };
     },
 
@@ -53,8 +59,8 @@ export function createRemoteRigs(
       if (rig === null) {
         return buildUnknownVersion(id);
       }
-      const data: Schemas['RigWrite'] = { ...rig, baseRevision };
-      return parseVersion(await sendRequest<Schemas['SyncedRig']>({ method: 'PUT', url: '/rigs', data }));
+      const data: RigWrite = { ...rig, baseRevision };
+      return parseVersion(await sendRequest<SyncedRig>({ method: 'PUT', url: '/rigs', data }));
     },
   };
 }
