@@ -47,6 +47,7 @@ export const rig = {
     },
     unreadable: 'Enter one number, in {{unit}}.',
     ambiguousFeet: 'That could be inches or part of a foot. Enter whole feet, then inches.',
+    ambiguousLength: 'That could be inches or part of a foot. Round up to the next whole foot.',
     ambiguousTons: 'Tons come in different sizes. Enter {{unit}}.',
     excessInches: 'Inches must be less than 12.',
   },

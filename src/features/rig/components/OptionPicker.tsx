@@ -51,7 +51,8 @@ export function OptionPicker<Value extends string>({
           style={{ viewContainer: styles.fill, headlessAndroidContainer: styles.fill }}
           pickerProps={{ accessibilityLabel: label, style: styles.picker, itemStyle: styles.item }}
           touchableWrapperProps={{
-            role: 'button',
+            // TouchableOpacity does not forward `role`.
+            accessibilityRole: 'button',
             'aria-label': t('rig.pickerLabel', { label, value: optionLabels[value] }),
             style: styles.fill,
           }}

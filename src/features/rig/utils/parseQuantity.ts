@@ -28,7 +28,7 @@ const UNITS = {
 } satisfies Record<string, UnitDefinition>;
 
 export type Unit = keyof typeof UNITS;
-export type ParseError = 'unreadable' | 'ambiguousFeet' | 'ambiguousTons' | 'excessInches';
+export type ParseError = 'unreadable' | 'ambiguousFeet' | 'ambiguousLength' | 'ambiguousTons' | 'excessInches';
 export type ParseResult = { value: number; error?: undefined } | { value?: undefined; error: ParseError };
 
 const TON_PATTERN = /^(t|tons?|tonnes?)$/;
@@ -36,6 +36,8 @@ const TON_PATTERN = /^(t|tons?|tonnes?)$/;
 const QUANTITY_PATTERN = /^([\d., ]+)(?:([a-z'"#]+)\.?(?:[ ,-]*(\d[\d.,]*) ?(?:([a-z'"]+)\.?)?)?)?$/;
 /** Decimal feet that cannot be a way of writing inches, or that are the larger reading: 12.5, but not 12.10. */
 const UNAMBIGUOUS_FEET_PATTERN = /^\d+([.,](0*|25|50?|75))?$/;
+/** 32.10 may mean 32 ft 10 in, which is longer than 32.1 ft. With one decimal, the decimal reading is the longer one. */
+const AMBIGUOUS_LENGTH_PATTERN = /[.,]1[01]$/;
 const SIGNIFICANT_DIGIT_COUNT = 12;
 
 /** Rounds away floating-point error, so that 15 ft is exactly 180 in. */
@@ -62,7 +64,17 @@ function normalizeText(text: string): string {
     .replace(/[’‘′´]/g, "'")
     .replace(/[”“″]/g, '"')
     .replace(/\s+/g, ' ')
+    .replace(/[ -]1\/4| ?¼/, '.25')
+    .replace(/[ -]1\/2| ?½/, '.5')
+    .replace(/[ -]3\/4| ?¾/, '.75')
     .trim();
+}
+
+function findFeetAmbiguity(feetText: string, resultUnit: Unit): ParseError | undefined {
+  if (resultUnit === 'in') {
+    return UNAMBIGUOUS_FEET_PATTERN.test(feetText) ? undefined : 'ambiguousFeet';
+  }
+  return AMBIGUOUS_LENGTH_PATTERN.test(feetText) ? 'ambiguousLength' : undefined;
 }
 
 /** The result is in inches. */
@@ -88,8 +100,8 @@ export function parseQuantity(text: string, defaultUnit: Unit, resultUnit: Unit)
     return { error: 'unreadable' };
   }
   if (inchesText === undefined) {
-    const isAmbiguous = unit === 'ft' && resultUnit === 'in' && !UNAMBIGUOUS_FEET_PATTERN.test(numberText);
-    return isAmbiguous ? { error: 'ambiguousFeet' } : { value: convertQuantity(number, unit, resultUnit) };
+    const error = unit === 'ft' ? findFeetAmbiguity(numberText, resultUnit) : undefined;
+    return error ? { error } : { value: convertQuantity(number, unit, resultUnit) };
   }
   const inches = parseNumber(inchesText, 'in');
   if (unit !== 'ft' || inches === null || findUnit(inchesUnitText) !== 'in') {
