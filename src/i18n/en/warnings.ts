@@ -11,6 +11,7 @@ export const warnings = {
   truck_ban_one: 'Road closed to trucks',
   truck_ban_other: '{{count}} stretches closed to trucks',
   ends_short: 'The route stops {{distance}} short of {{name}}',
+  startsAway: 'The route starts {{distance}} from {{name}}',
   turn_around: 'You’ll need to turn around at {{name}}',
   u_turn_one: 'U-turn',
   u_turn_other: '{{count}} U-turns',

@@ -85,7 +85,7 @@ function formatGroupTitle(group: RouteWarning[], { waypoints, units }: WarningSo
     case 'turn_around':
       return t('warnings.turn_around', { name: getName(warning.waypointIndex) });
     case 'ends_short':
-      return t('warnings.ends_short', {
+      return t(warning.waypointIndex === 0 ? 'warnings.startsAway' : 'warnings.ends_short', {
         name: getName(warning.waypointIndex),
         distance: formatDistance(warning.distanceMi, units),
       });

@@ -4,20 +4,25 @@ import { findEndpoints } from './waypoints';
 
 const STATE_SUFFIX = /, [A-Z]{2}$/;
 
+function getShortName({ name }: Waypoint): string {
+  return name.replace(STATE_SUFFIX, '');
+}
+
 /** "Kingman to Holbrook", or null while the trip has neither endpoint. */
 export function describeEndpoints(waypoints: Waypoint[]): string | null {
-  const endpoints = findEndpoints(waypoints);
-  const origin = endpoints.origin?.name.replace(STATE_SUFFIX, '');
-  const destination = endpoints.destination?.name.replace(STATE_SUFFIX, '');
+  const { origin, destination } = findEndpoints(waypoints);
   if (origin === undefined) {
-    return destination === undefined ? null : t('trips.title.to', { destination });
+    return destination === undefined ? null : t('trips.title.to', { destination: getShortName(destination) });
   }
   if (destination === undefined) {
-    return t('trips.title.from', { origin });
+    return t('trips.title.from', { origin: getShortName(origin) });
   }
-  return endpoints.origin?.name === endpoints.destination?.name
-    ? t('trips.title.roundTrip', { origin })
-    : t('trips.title.fromTo', { origin, destination });
+  if (origin.lat === destination.lat && origin.lon === destination.lon) {
+    return t('trips.title.roundTrip', { origin: getShortName(origin) });
+  }
+  return getShortName(origin) === getShortName(destination)
+    ? t('trips.title.fromTo', { origin: origin.name, destination: destination.name })
+    : t('trips.title.fromTo', { origin: getShortName(origin), destination: getShortName(destination) });
 }
 
 /** The title that the driver typed, or one made from the endpoints. */

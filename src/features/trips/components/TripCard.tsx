@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { RectButton } from 'react-native-gesture-handler';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { RectButton, type RectButtonProps } from 'react-native-gesture-handler';
 import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { Trip } from '../../../shared/api/types';
 import { AppText } from '../../../shared/components/AppText';
@@ -14,13 +14,24 @@ import { getTripTitle } from '../../../shared/trip/tripTitle';
 import { countReachedWaypoints } from '../../../shared/trip/waypoints';
 import { TripCardSummary } from './TripCardSummary';
 
+interface CardButtonProps extends RectButtonProps {
+  contentStyle?: StyleProp<ViewStyle>;
+}
+
 /** A swipe cancels the press of a `RectButton`, unlike that of a `Pressable`. */
-const BUTTON_PROPS = {
-  accessible: true,
-  accessibilityRole: 'button',
-  underlayColor: colors.text,
-  rippleColor: colors.surfaceRaised,
-} as const;
+function CardButton({ contentStyle, children, ...buttonProps }: CardButtonProps): ReactElement {
+  return (
+    <RectButton
+      accessible
+      accessibilityRole="button"
+      underlayColor={colors.text}
+      rippleColor={colors.surfaceRaised}
+      {...buttonProps}
+    >
+      <View style={contentStyle}>{children}</View>
+    </RectButton>
+  );
+}
 
 interface TripCardProps {
   trip: Trip;
@@ -35,20 +46,20 @@ export const TripCard = memo(function TripCard({ trip, onRequestDelete }: TripCa
 
   const renderDeleteButton = (swipeable: SwipeableMethods): ReactElement => (
     <View style={styles.actions}>
-      <RectButton
-        {...BUTTON_PROPS}
+      <CardButton
         accessibilityLabel={t('trips.list.deleteTrip', { title })}
         onPress={() => {
           swipeable.close();
           onRequestDelete(trip);
         }}
         style={styles.deleteButton}
+        contentStyle={styles.deleteContent}
       >
         <Icon name="trash-can-outline" color="errorText" />
         <AppText variant="bodyStrong" color="errorText">
           {t('trips.list.delete')}
         </AppText>
-      </RectButton>
+      </CardButton>
     </View>
   );
 
@@ -58,23 +69,21 @@ export const TripCard = memo(function TripCard({ trip, onRequestDelete }: TripCa
       renderRightActions={(_progress, _translation, swipeable) => renderDeleteButton(swipeable)}
       childrenContainerStyle={[cardStyles.card, styles.card]}
     >
-      <RectButton
-        {...BUTTON_PROPS}
+      <CardButton
         accessibilityActions={[{ name: 'delete', label: t('trips.list.delete') }]}
         onAccessibilityAction={() => onRequestDelete(trip)}
         onLongPress={() => onRequestDelete(trip)}
         onPress={() => navigation.navigate('TripEditor', { tripId: trip.id })}
       >
         <TripCardSummary trip={trip} />
-      </RectButton>
+      </CardButton>
       {trip.status === 'active' && (
         <>
           <Divider />
-          <RectButton
-            {...BUTTON_PROPS}
+          <CardButton
             accessibilityLabel={t('trips.list.resumeTrip', { title })}
             onPress={() => navigation.navigate('RoutePreview', { tripId: trip.id })}
-            style={styles.resumeButton}
+            contentStyle={styles.resumeContent}
           >
             <AppText color="textSecondary" numberOfLines={1} style={styles.nextStop}>
               {nextWaypoint && t('trips.list.nextStop', { name: nextWaypoint.name })}
@@ -83,7 +92,7 @@ export const TripCard = memo(function TripCard({ trip, onRequestDelete }: TripCa
             <AppText variant="bodyStrong" color="accent">
               {t('trips.list.resume')}
             </AppText>
-          </RectButton>
+          </CardButton>
         </>
       )}
     </ReanimatedSwipeable>
@@ -93,16 +102,15 @@ export const TripCard = memo(function TripCard({ trip, onRequestDelete }: TripCa
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
   actions: { paddingLeft: spacing.sm },
-  deleteButton: {
+  deleteButton: { flex: 1, backgroundColor: getTint('errorText'), borderRadius: radii.card },
+  deleteContent: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.lg,
-    backgroundColor: getTint('errorText'),
-    borderRadius: radii.card,
   },
-  resumeButton: {
+  resumeContent: {
     minHeight: sizes.target,
     flexDirection: 'row',
     alignItems: 'center',
