@@ -10,6 +10,10 @@ test('a width typed in inches alone is rewritten as feet and inches', () => {
   expect(normalizeMeasurement('widthIn', input)).toMatchObject({ text: '8', inchesText: '6' });
 });
 
+test('inches typed first leave the feet empty', () => {
+  expect(normalizeMeasurement('heightIn', { ...EMPTY_MEASUREMENT, inchesText: '6' }).text).toBe('');
+});
+
 test('a typed number is not rewritten with fewer decimals', () => {
   const input = { ...EMPTY_MEASUREMENT, units: 'metric', text: '3.815' } as const;
 

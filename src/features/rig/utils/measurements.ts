@@ -76,7 +76,12 @@ export function formatMeasurement(name: MeasurementName, exactValue: number, uni
     const totalInches = Number(exactValue.toFixed(DECIMAL_COUNTS.in));
     const feet = Math.floor(totalInches / INCHES_PER_FOOT);
     const inches = totalInches % INCHES_PER_FOOT;
-    return { units, text: String(feet), inchesText: inches === 0 ? '' : formatFieldNumber(inches, 'in'), exactValue };
+    return {
+      units,
+      text: feet === 0 ? '' : String(feet),
+      inchesText: inches === 0 ? '' : formatFieldNumber(inches, 'in'),
+      exactValue,
+    };
   }
   const { storedUnit, [units]: unit } = MEASUREMENT_RULES[name];
   return {
