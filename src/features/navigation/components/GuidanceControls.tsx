@@ -8,7 +8,7 @@ import { findMarkReachedAction, getVoiceAction } from '../guidance/guidanceActio
 import { findRoadAction } from '../guidance/roadActions';
 import { isParked } from '../machine/fixes';
 import type { NavigatingState } from '../machine/types';
-import type { StopAhead } from '../utils/describeGuidance';
+import type { StopAhead } from '../utils/stopsAhead';
 import { NextStopsRail } from './NextStopsRail';
 import { RecenterButton } from './RecenterButton';
 

@@ -7,7 +7,7 @@ import { useGuidanceLines } from '../hooks/useGuidanceLines';
 import { getRouteMile } from '../machine/progress';
 import { isRouteUnsafe } from '../machine/replanning';
 import { getHeadingAtMile } from '../machine/routeMatching';
-import { listStopsAhead } from '../utils/describeGuidance';
+import { listStopsAhead } from '../utils/stopsAhead';
 import { StopAheadPin } from './NextStopsRail';
 import { VehicleMap, type FollowProps } from './VehicleMap';
 

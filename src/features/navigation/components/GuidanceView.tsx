@@ -6,7 +6,7 @@ import { endTrip } from '../guidance/guidanceActions';
 import type { GuidanceSession } from '../guidance/guidanceStore';
 import { useMapTheme } from '../hooks/useMapTheme';
 import { getDeparture, isAtDestination } from '../machine/progress';
-import { listStopsAhead } from '../utils/describeGuidance';
+import { listStopsAhead } from '../utils/stopsAhead';
 import { ArrivalPrompt } from './ArrivalPrompt';
 import { DrivingFrame } from './DrivingFrame';
 import { EndTripSheet } from './EndTripSheet';

@@ -9,7 +9,7 @@ import { radii, sizes, spacing, usePalette } from '../../../shared/theme';
 import { showToast } from '../../../shared/toast';
 import { useUnits } from '../../../store/rig/rigStore';
 import { getPlaceIcon } from '../../places/utils/placeType';
-import type { StopAhead } from '../utils/describeGuidance';
+import type { StopAhead } from '../utils/stopsAhead';
 import { FloatingPanel } from './MapPanels';
 
 export function StopAheadPin({ stopAhead: { category, stop } }: { stopAhead: StopAhead }): ReactElement {

@@ -38,9 +38,9 @@ async function planFromPosition(tripId: string, fix: PositionFix): Promise<Repla
 
 function classifyFailure(error: unknown): ReplanFailure {
   if (error instanceof ApiError && error.status === HttpStatusCode.UnprocessableEntity) {
-    return { cause: 'noRoute', message: error.message };
+    return 'noRoute';
   }
-  return { cause: error instanceof OfflineError ? 'offline' : 'error', message: null };
+  return error instanceof OfflineError ? 'offline' : 'error';
 }
 
 function getReplan(): Replan | null {

@@ -2,14 +2,23 @@ import { millisecondsInSecond } from 'date-fns/constants';
 import type { Maneuver, RouteWarning } from '../../../shared/api/types';
 import { getLookaheadMi, toMiles, type Lookahead } from './fixes';
 import { findFollowingManeuver, findIndexAfterMile, findNextManeuver, getSpeedMps } from './progress';
-import type { FuelNotice, NavigatingState, NavigationState, Prompt, PromptStage, Transition } from './types';
+import type {
+  FuelNotice,
+  ManeuverPrompt,
+  NavigatingState,
+  NavigationState,
+  Prompt,
+  PromptStage,
+  Transition,
+} from './types';
 
-const STAGES: PromptStage[] = ['follow', 'early', 'prepare', 'final'];
+export const PROMPT_STAGES: PromptStage[] = ['follow', 'early', 'prepare', 'final'];
 
 const EARLY_DISTANCE_MI = 2;
 const PREPARE_LOOKAHEAD: Lookahead = { minimumM: 400, seconds: 30 };
 const FINAL_LOOKAHEAD: Lookahead = { minimumM: 70, seconds: 10 };
 const FOLLOWING_LOOKAHEAD: Lookahead = { minimumM: 200, seconds: 16 };
+const CHAIN_LOOKAHEAD: Lookahead = { minimumM: 50, seconds: 4 };
 const WARNING_LOOKAHEAD: Lookahead = { minimumM: 800, seconds: 55 };
 const FUEL_NOTICE_DISTANCE_MI = 3;
 
@@ -61,21 +70,39 @@ function selectStage(distanceMi: number, speedMps: number, isFirstPrompt: boolea
   return distanceMi <= ratio * EARLY_DISTANCE_MI ? 'early' : 'follow';
 }
 
-function findManeuverPrompt(state: NavigatingState, maneuver: Maneuver): Extract<Prompt, { kind: 'maneuver' }> | null {
-  const speedMps = getSpeedMps(state);
-  const distanceMi = maneuver.routeMile - state.routeMile;
-  const lastStage = state.history.maneuver?.index === maneuver.index ? state.history.maneuver.stage : null;
-  const stage = selectStage(distanceMi, speedMps, lastStage === null);
-  if (lastStage !== null && STAGES.indexOf(stage) <= STAGES.indexOf(lastStage)) {
-    return null;
-  }
+function findDueStage(state: NavigatingState, maneuver: Maneuver): PromptStage | null {
+  const lastPrompt = state.history.maneuver;
+  const isFirstPrompt = lastPrompt === null || lastPrompt.index < maneuver.index;
+  const stage = selectStage(maneuver.routeMile - state.routeMile, getSpeedMps(state), isFirstPrompt);
+  return isFirstPrompt || PROMPT_STAGES.indexOf(stage) > PROMPT_STAGES.indexOf(lastPrompt.stage) ? stage : null;
+}
+
+function findFollowingWithin(state: NavigatingState, maneuver: Maneuver, lookahead: Lookahead): Maneuver | null {
   const following = findFollowingManeuver(state, maneuver);
-  const isFollowingNear =
-    stage === 'final' &&
-    following !== null &&
-    following.routeMile - maneuver.routeMile <= getLookaheadMi(FOLLOWING_LOOKAHEAD, speedMps);
-  const stop = state.plan.stops[state.legIndex];
-  return { kind: 'maneuver', stage, maneuver, distanceMi, following: isFollowingNear ? following : null, stop };
+  const maxMile = maneuver.routeMile + getLookaheadMi(lookahead, getSpeedMps(state));
+  return following !== null && following.routeMile <= maxMile ? following : null;
+}
+
+/** A final prompt also includes the final prompts of the maneuvers that come too soon to be spoken separately. */
+function listManeuverPrompts(state: NavigatingState, maneuver: Maneuver, stage: PromptStage): ManeuverPrompt[] {
+  const prompt: ManeuverPrompt = {
+    kind: 'maneuver',
+    stage,
+    maneuver,
+    distanceMi: maneuver.routeMile - state.routeMile,
+    isChained: false,
+    following: null,
+    stop: state.plan.stops[state.legIndex],
+  };
+  if (stage !== 'final') {
+    return [prompt];
+  }
+  const chainedManeuver = findFollowingWithin(state, maneuver, CHAIN_LOOKAHEAD);
+  if (chainedManeuver === null) {
+    return [{ ...prompt, following: findFollowingWithin(state, maneuver, FOLLOWING_LOOKAHEAD) }];
+  }
+  const chainedPrompts = listManeuverPrompts(state, chainedManeuver, stage);
+  return [prompt, ...chainedPrompts.map((chainedPrompt) => ({ ...chainedPrompt, isChained: true }))];
 }
 
 function isFinalStageImminent(state: NavigatingState, maneuver: Maneuver): boolean {
@@ -95,17 +122,17 @@ export function announceProgress(
   const { state, effects } = transition;
   const { routeMile } = state;
   const maneuver = findNextManeuver(state);
-  const maneuverPrompt = findManeuverPrompt(state, maneuver);
-  const isUrgent = openingPrompts.length > 0 || maneuverPrompt?.stage === 'final';
+  const stage = findDueStage(state, maneuver);
+  const isUrgent = openingPrompts.length > 0 || stage === 'final';
   if (!isUrgent && (isSpeaking(state) || isFinalStageImminent(state, maneuver))) {
     return transition;
   }
 
   const prompts = [...openingPrompts];
   const history = { ...state.history };
-  if (maneuverPrompt !== null) {
-    prompts.push(maneuverPrompt);
-    history.maneuver = { index: maneuver.index, stage: maneuverPrompt.stage };
+  for (const prompt of stage === null ? [] : listManeuverPrompts(state, maneuver, stage)) {
+    prompts.push(prompt);
+    history.maneuver = { index: prompt.maneuver.index, stage: prompt.stage };
   }
   // The margin includes a warning at the vehicle's position, such as an unpaved road that starts the leg.
   const warningStartMile = Math.max(history.warningMile, routeMile - toMiles(FINAL_LOOKAHEAD.minimumM));

@@ -21,7 +21,7 @@ function isRequestDue({ requestFix, isPending, failure }: Replan, fix: PositionF
   return (
     !isPending &&
     Math.abs(fix.timestampMs - requestFix.timestampMs) >= RETRY_INTERVAL_MS &&
-    (failure?.cause !== 'noRoute' || measureDistanceM(requestFix, fix) >= RETRY_DISTANCE_M)
+    (failure !== 'noRoute' || measureDistanceM(requestFix, fix) >= RETRY_DISTANCE_M)
   );
 }
 
@@ -50,6 +50,6 @@ export function recordReplanFailure(state: NavigatingState, failure: ReplanFailu
   }
   return speakPrompts(
     { state: { ...state, replan: { ...replan, isPending: false, failure } }, effects: [] },
-    replan.failure?.cause === failure.cause ? [] : [{ kind: 'replanFailed', reason: replan.reason, failure }],
+    replan.failure === failure ? [] : [{ kind: 'replanFailed', reason: replan.reason, failure }],
   );
 }

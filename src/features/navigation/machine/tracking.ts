@@ -17,6 +17,8 @@ const OFF_ROUTE_FIX_COUNT = 4;
 /** Stricter than leaving the route, so that the status does not oscillate. */
 const REJOIN_TOLERANCE: Tolerance = { maxDistanceM: 30, maxAngleDeg: 45 };
 
+/** The largest position error to expect, as a multiple of the fix's accuracy radius. */
+const FIRST_FIX_ERROR_RATIO = 3;
 const MAX_SPEED_MPS = 45;
 const WINDOW_MARGIN_M = 60;
 const SIGNAL_LOSS_SECONDS = 10;
@@ -76,8 +78,15 @@ function matchWholeLeg(state: NavigatingState, fix: PositionFix): number | null 
   const startMile = getDeparture(state.plan.route, state.firstLegIndex).routeMile;
   const stopMile = getArrival(state.plan.route, state.legIndex).routeMile;
   const endMile = isNearStart(state, fix) ? Math.min(stopMile, startMile + toMiles(2 * state.joinRadiusM)) : stopMile;
-  const tolerance = state.tracking.status === 'locating' ? getOnRouteTolerance(fix) : REJOIN_TOLERANCE;
-  return matchFix(state, fix, { startMile, endMile, expectedMile: state.routeMile }, tolerance);
+  const window = { startMile, endMile, expectedMile: state.routeMile };
+  if (state.tracking.status !== 'locating') {
+    return matchFix(state, fix, window, REJOIN_TOLERANCE);
+  }
+  const routeMile = matchFix(state, fix, window, getOnRouteTolerance(fix));
+  // The error of a first fix must not skip the turns out of a parking lot.
+  return routeMile !== null && routeMile - startMile <= toMiles(FIRST_FIX_ERROR_RATIO * fix.accuracyM)
+    ? startMile
+    : routeMile;
 }
 
 function moveToMile(state: NavigatingState, fix: PositionFix, routeMile: number): NavigatingState {
@@ -108,7 +117,7 @@ export function hasReachedStop(state: NavigatingState, fix: PositionFix): boolea
   const arrival = getArrival(state.plan.route, state.legIndex);
   const remainingMi = arrival.routeMile - state.routeMile;
   if (state.tracking.status === 'onRoute') {
-    return remainingMi <= toMiles(ARRIVAL_DISTANCE_M);
+    return remainingMi <= toMiles(isParked(fix) ? WINDOW_MARGIN_M : ARRIVAL_DISTANCE_M);
   }
   const maxRemainingM = state.tracking.status === 'offRoute' ? APPROACH_DISTANCE_M : ARRIVAL_DISTANCE_M;
   return (

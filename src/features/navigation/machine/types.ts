@@ -24,11 +24,7 @@ export type Tracking =
 
 export type ReplanReason = 'offRoute' | 'tripChanged' | 'avoidedRoad' | 'rigChanged';
 
-export interface ReplanFailure {
-  cause: 'offline' | 'noRoute' | 'error';
-  /** The server's explanation, for `noRoute`. */
-  message: string | null;
-}
+export type ReplanFailure = 'offline' | 'noRoute' | 'error';
 
 /** The need for a new route, from its cause until a route arrives or the cause ends. */
 export interface Replan {
@@ -86,17 +82,21 @@ export type NavigationEvent =
   | { type: 'replanFailed'; failure: ReplanFailure }
   | { type: 'fuelNoticesLoaded'; fuelNotices: FuelNotice[] };
 
+export interface ManeuverPrompt {
+  kind: 'maneuver';
+  stage: PromptStage;
+  maneuver: Maneuver;
+  distanceMi: number;
+  /** Whether it continues the final prompt of the previous maneuver. */
+  isChained: boolean;
+  /** Set when it comes too soon after `maneuver` for advance notice of its own. */
+  following: Maneuver | null;
+  stop: Waypoint;
+}
+
 export type Prompt =
   | { kind: 'depart'; maneuver: Maneuver; isJoining: boolean }
-  | {
-      kind: 'maneuver';
-      stage: PromptStage;
-      maneuver: Maneuver;
-      distanceMi: number;
-      /** Set when it comes too soon after `maneuver` for advance notice of its own. */
-      following: Maneuver | null;
-      stop: Waypoint;
-    }
+  | ManeuverPrompt
   | { kind: 'warning'; warning: RouteWarning; distanceMi: number }
   | { kind: 'fuelGap'; notice: FuelNotice; distanceMi: number }
   | { kind: 'arrival'; stop: Waypoint }

@@ -1,17 +1,14 @@
 import { t } from '../../../i18n';
-import type { Maneuver, Stop, StopCategory, UnitSystem, Waypoint } from '../../../shared/api/types';
+import type { Maneuver, UnitSystem, Waypoint } from '../../../shared/api/types';
 import type { IconName } from '../../../shared/components/Icon';
 import { formatDistance, formatDuration } from '../../../shared/format/travel';
 import { measureDistanceM } from '../../../shared/geometry/distance';
 import type { FuelGap } from '../../../shared/trip/fuelGaps';
 import { listTripWarnings, type TripWarning } from '../../../shared/trip/routeWarnings';
-import { STOP_CATEGORIES } from '../../../store/stops/stopLists';
 import { joinFacts } from '../../places/utils/joinFacts';
-import type { GuidanceSession } from '../guidance/guidanceStore';
 import { isAccurate } from '../machine/fixes';
 import {
   findFollowingManeuver,
-  findIndexAfterMile,
   findNextManeuver,
   getArrival,
   getDeparture,
@@ -156,22 +153,4 @@ export function formatExitLabel({ exitNumber }: Maneuver): string | null {
 export function isNearStop({ plan, legIndex, fix }: NavigationState): boolean {
   const targets = [plan.stops[legIndex], getArrival(plan.route, legIndex)];
   return fix !== null && targets.some((target) => measureDistanceM(fix, target) <= NEAR_STOP_DISTANCE_M);
-}
-
-export interface StopAhead {
-  category: StopCategory;
-  stop: Stop;
-  distanceMi: number;
-}
-
-/** The next fuel stop and the next overnight stop, the farther first. */
-export function listStopsAhead({ navigation, roadsideStops }: GuidanceSession): StopAhead[] {
-  if (roadsideStops?.routeId !== navigation.plan.route.routeId) {
-    return [];
-  }
-  const routeMile = getRouteMile(navigation);
-  return STOP_CATEGORIES.flatMap((category) => {
-    const stop = roadsideStops[category].at(findIndexAfterMile(roadsideStops[category], routeMile));
-    return stop === undefined ? [] : { category, stop, distanceMi: stop.routeMile - routeMile };
-  }).sort((first, second) => second.distanceMi - first.distanceMi);
 }

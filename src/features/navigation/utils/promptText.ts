@@ -3,7 +3,7 @@ import type { Maneuver, RouteWarning, UnitSystem, Waypoint } from '../../../shar
 import { formatNumber, formatShortNumber } from '../../../shared/format/number';
 import { roundManeuverDistance } from '../../../shared/format/travel';
 import { INCHES_PER_FOOT, METERS_PER_INCH } from '../../../shared/format/units';
-import type { Prompt, ReplanFailure, ReplanReason } from '../machine/types';
+import type { ManeuverPrompt, Prompt, ReplanFailure, ReplanReason } from '../machine/types';
 
 /** A nearer hazard is announced without a distance. */
 const MIN_WARNING_DISTANCE_MI = 0.03;
@@ -38,21 +38,27 @@ function getInstruction(maneuver: Maneuver, stop: Waypoint): string {
   return maneuver.kind === 'arrive' ? t('navigation.speech.arriving', { name: stop.name }) : maneuver.spokenInstruction;
 }
 
-function formatManeuverPrompt(prompt: Extract<Prompt, { kind: 'maneuver' }>, units: UnitSystem): string {
-  const { stage, maneuver, following, stop } = prompt;
+function formatFollowingInstruction(maneuver: Maneuver, stop: Waypoint): string {
+  return t('navigation.speech.then', { instruction: lowercaseFirstLetter(getInstruction(maneuver, stop)) });
+}
+
+function formatManeuver({ stage, maneuver, distanceMi, isChained, stop }: ManeuverPrompt, units: UnitSystem): string {
+  if (isChained) {
+    return formatFollowingInstruction(maneuver, stop);
+  }
   const instruction = getInstruction(maneuver, stop);
-  const distance = formatSpokenDistance(prompt.distanceMi, units);
+  const distance = formatSpokenDistance(distanceMi, units);
   if (stage === 'follow') {
     return t('navigation.speech.follow', { distance });
   }
-  if (stage !== 'final' || maneuver.kind === 'arrive') {
-    return t('navigation.speech.inDistance', { distance, instruction: lowercaseFirstLetter(instruction) });
-  }
-  if (following === null) {
-    return instruction;
-  }
-  const followingInstruction = lowercaseFirstLetter(getInstruction(following, stop));
-  return `${instruction} ${t('navigation.speech.then', { instruction: followingInstruction })}`;
+  return stage === 'final' && maneuver.kind !== 'arrive'
+    ? instruction
+    : t('navigation.speech.inDistance', { distance, instruction: lowercaseFirstLetter(instruction) });
+}
+
+function formatManeuverPrompt(prompt: ManeuverPrompt, units: UnitSystem): string {
+  const text = formatManeuver(prompt, units);
+  return prompt.following === null ? text : `${text} ${formatFollowingInstruction(prompt.following, prompt.stop)}`;
 }
 
 function formatWarningPrompt(warning: RouteWarning, distanceMi: number, units: UnitSystem): string {
@@ -63,8 +69,8 @@ function formatWarningPrompt(warning: RouteWarning, distanceMi: number, units: U
     : t('navigation.speech.warning', { hazard, distance: formatSpokenDistance(distanceMi, units) });
 }
 
-export function describeReplanFailure(reason: ReplanReason, { cause }: ReplanFailure): string {
-  return `${t(`navigation.replan.causes.${cause}`)} ${t(`navigation.replan.advice.${reason}`)}`;
+export function describeReplanFailure(reason: ReplanReason, failure: ReplanFailure): string {
+  return `${t(`navigation.replan.causes.${failure}`)} ${t(`navigation.replan.advice.${reason}`)}`;
 }
 
 function formatPrompt(prompt: Prompt, units: UnitSystem): string {

@@ -1,0 +1,25 @@
+import { SimulatedDrive } from '../testing/driveSimulation';
+import { buildPlan, type Step } from '../testing/planBuilder';
+import { formatUtterance } from './promptText';
+
+function listUtterances(distanceBetweenTurnsM: number): string[] {
+  const steps: Step[] = [
+    { kind: 'depart', distanceM: 500 },
+    { kind: 'left', roadName: 'Elm', distanceM: distanceBetweenTurnsM },
+    { kind: 'right', roadName: 'Oak', distanceM: 500 },
+    { kind: 'arrive' },
+  ];
+  const drive = new SimulatedDrive(buildPlan(steps));
+  drive.driveRemainingLegs();
+  return drive.effects
+    .flatMap((effect) => (effect.type === 'speak' ? formatUtterance(effect.prompts, 'imperial') : []))
+    .filter((text) => text.includes('Oak'));
+}
+
+test('a turn 20 m after another is spoken only with that one', () => {
+  expect(listUtterances(20)).toEqual(['Turn left onto Elm. Then turn right onto Oak.']);
+});
+
+test('a turn 120 m after another is spoken with that one, and again by itself', () => {
+  expect(listUtterances(120)).toEqual(['Turn left onto Elm. Then turn right onto Oak.', 'Turn right onto Oak.']);
+});
