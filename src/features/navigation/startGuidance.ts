@@ -11,6 +11,7 @@ import { watchLocation } from './guidance/watchLocation';
 import { watchRoadsideStops } from './guidance/watchRoadsideStops';
 import { watchTrip } from './guidance/watchTrip';
 import { isAtDestination } from './machine/progress';
+import type { NavigationState } from './machine/types';
 
 /** The phone shows guidance whether it began there or in the car. */
 function showNavigationScreen(): void {
@@ -41,6 +42,11 @@ function discardUnusedRoute(): void {
   }
 }
 
+/** Such an arrival prompt can stay open all night, so the GPS is off during it. */
+function isAtLongStop(state: NavigationState): boolean {
+  return isAtDestination(state) || (state.phase === 'arrived' && state.plan.stops[state.legIndex].kind === 'overnight');
+}
+
 /** Connects each guidance session to the device and the stores, outside React. */
 export function startGuidance(services: Services): Unsubscribe {
   let stopFunctions: Unsubscribe[] = [];
@@ -58,10 +64,9 @@ export function startGuidance(services: Services): Unsubscribe {
     showNavigationScreen();
   };
 
-  /** The last arrival prompt can stay open all night, and needs no GPS. */
   const updateLocation = (): void => {
     const navigation = getSession()?.navigation;
-    if (navigation === undefined || isAtDestination(navigation)) {
+    if (navigation === undefined || isAtLongStop(navigation)) {
       stopLocation?.();
       stopLocation = undefined;
     } else {

@@ -92,7 +92,7 @@ export const navigation = {
     nextStop: 'Next stop',
     replanFirst: 'We’ll plan it again before you start.',
     resume: 'Resume',
-    routedFor: 'Routed for {{dimensions}}',
+    routedFor: 'Routed for {{height}} · {{length}} · {{weight}}',
     staleReasons: {
       avoidedRoad: 'This route uses a road you avoid',
       rigChanged: 'Your rig changed since this was planned',

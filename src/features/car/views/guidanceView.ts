@@ -2,7 +2,7 @@ import { t } from '../../../i18n';
 import type { Maneuver, UnitSystem } from '../../../shared/api/types';
 import type { CarAction, CarActions, CarBanner, CarManeuver, CarOverlay, CarView } from '../../../shared/services/car';
 import { endTrip, listStopActions, pauseTrip } from '../../navigation/guidance/guidanceActions';
-import { findRoadAction } from '../../navigation/guidance/roadActions';
+import { findAllowRoadAction, findAvoidRoadAction } from '../../navigation/guidance/roadActions';
 import { estimateTravel, hasNextLeg } from '../../navigation/machine/progress';
 import type { ArrivedState, NavigatingState, NavigationState } from '../../navigation/machine/types';
 import {
@@ -54,13 +54,21 @@ function buildEndAction(): CarAction {
   return { label: t('navigation.end.action'), onPress: () => showScreen({ kind: 'endConfirmation' }) };
 }
 
+function buildDrivingActions(state: NavigatingState): CarActions {
+  const avoidAction = findAvoidRoadAction(state);
+  if (avoidAction !== null) {
+    return [avoidAction, buildEndAction()];
+  }
+  const allowAction = findAllowRoadAction(state);
+  return allowAction === null ? [buildEndAction()] : [buildEndAction(), allowAction];
+}
+
 function buildDrivingView(state: NavigatingState, screen: CarScreen, units: UnitSystem): GuidanceView {
-  const roadAction = findRoadAction(state);
   const stopName = state.plan.stops[state.legIndex].name;
   return {
     guidance: { leg: buildCarLeg(state, units), banner: buildBanner(state, units) },
     overlay: screen.kind === 'stopOptions' ? buildMenu(stopName, listStopActions(state)) : null,
-    actions: roadAction ? [roadAction, buildEndAction()] : [buildEndAction()],
+    actions: buildDrivingActions(state),
   };
 }
 

@@ -5,7 +5,7 @@ import { Pill } from '../../../shared/components/Pill';
 import { sizes, spacing } from '../../../shared/theme';
 import { usePreferencesStore } from '../../../store/preferences';
 import { findMarkReachedAction, getVoiceAction } from '../guidance/guidanceActions';
-import { findRoadAction } from '../guidance/roadActions';
+import { findAvoidRoadAction } from '../guidance/roadActions';
 import { isParked } from '../machine/fixes';
 import type { NavigatingState } from '../machine/types';
 import type { StopAhead } from '../utils/stopsAhead';
@@ -27,7 +27,7 @@ export function GuidanceControls({ state, stopsAhead, isFollowing, onRecenter }:
   const [height, setHeight] = useState(Infinity);
   const isCompact = height < MIN_HEIGHT_FOR_COLUMNS;
   const voice = getVoiceAction(usePreferencesStore((preferences) => preferences.isVoiceEnabled));
-  const roadAction = findRoadAction(state);
+  const avoidAction = findAvoidRoadAction(state);
   const markReachedAction = state.fix !== null && isParked(state.fix) ? findMarkReachedAction(state) : null;
   return (
     <View style={styles.area} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
@@ -35,7 +35,7 @@ export function GuidanceControls({ state, stopsAhead, isFollowing, onRecenter }:
       <View style={styles.bottomRow}>
         <View style={styles.pills}>
           {markReachedAction && <Pill {...markReachedAction} color="accent" />}
-          {roadAction && <Pill {...roadAction} />}
+          {avoidAction && <Pill {...avoidAction} />}
         </View>
         <View style={[styles.buttons, isCompact && styles.buttonRow]}>
           <IconButton

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../../shared/components/Button';
+import { spacing } from '../../../shared/theme';
 import { MessageRow } from './MessageRow';
 
 interface SignagePromptProps {
@@ -14,7 +15,7 @@ export function SignagePrompt({ onConfirm, onCancel }: SignagePromptProps): Reac
   const { t } = useTranslation();
   return (
     <>
-      <ScrollView alwaysBounceVertical={false}>
+      <ScrollView alwaysBounceVertical={false} style={styles.message}>
         <MessageRow
           icon="sign-caution"
           isWarning
@@ -22,8 +23,17 @@ export function SignagePrompt({ onConfirm, onCancel }: SignagePromptProps): Reac
           detail={t('common.signageMessage')}
         />
       </ScrollView>
-      <Button label={t('navigation.preview.disclaimerAccept')} onPress={onConfirm} />
-      <Button variant="outlined" label={t('common.cancel')} onPress={onCancel} />
+      <View style={styles.buttons}>
+        <Button variant="outlined" label={t('common.cancel')} onPress={onCancel} />
+        <Button label={t('navigation.preview.disclaimerAccept')} onPress={onConfirm} style={styles.confirm} />
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The panel and the message both have padding.
+  message: { margin: -spacing.md, marginBottom: -spacing.sm },
+  buttons: { flexDirection: 'row', gap: 12 },
+  confirm: { flex: 1 },
+});

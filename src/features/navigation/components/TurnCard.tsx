@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useIsOffline } from '../../../shared/api/connection';
+import { Button } from '../../../shared/components/Button';
 import { roundManeuverDistance } from '../../../shared/format/travel';
 import { useLocationPermission } from '../../../shared/hooks/useLocationPermission';
+import { spacing } from '../../../shared/theme';
 import { useUnits } from '../../../store/rig/rigStore';
+import { findAllowRoadAction } from '../guidance/roadActions';
 import { useIsFixStale } from '../hooks/useIsFixStale';
 import type { NavigatingState } from '../machine/types';
 import { describeBanner, describeNotice, formatExitLabel } from '../utils/describeGuidance';
@@ -21,9 +25,11 @@ export function TurnCard({ state }: { state: NavigatingState }): ReactElement {
   }
   const banner = describeBanner(state);
   if (banner.kind === 'message') {
+    const allowAction = findAllowRoadAction(state);
     return (
       <FloatingPanel>
         <MessageRow {...banner} />
+        {allowAction && <Button {...allowAction} variant="outlined" style={styles.action} />}
       </FloatingPanel>
     );
   }
@@ -41,3 +47,5 @@ export function TurnCard({ state }: { state: NavigatingState }): ReactElement {
     </FloatingPanel>
   );
 }
+
+const styles = StyleSheet.create({ action: { margin: spacing.md, marginTop: 0 } });

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import type { Rig, Stop, StopCategory } from '../../../shared/api/types';
 import type { Unsubscribe } from '../../../shared/services/device';
 import { reduceNavigation } from '../machine/reduceNavigation';
-import type { NavigationEffect, NavigationEvent, NavigationState } from '../machine/types';
+import type { NavigationEffect, NavigationEvent, NavigationState, Replan } from '../machine/types';
 
 /** The places along one route that the rig can use, in route order. */
 export type RoadsideStops = { routeId: string } & Record<StopCategory, Stop[]>;
@@ -20,6 +20,10 @@ export const useGuidanceStore = create<{ session: GuidanceSession | null }>(() =
 
 export function getSession(): GuidanceSession | null {
   return useGuidanceStore.getState().session;
+}
+
+export function getReplan(session: GuidanceSession | null): Replan | null {
+  return session?.navigation.phase === 'navigating' ? session.navigation.replan : null;
 }
 
 type EffectListener = (effect: NavigationEffect) => void;

@@ -51,10 +51,12 @@ function allowRoadAhead(): void {
   }
 }
 
-/** "Avoid this road", or its reversal once planning around the road has failed. */
-export function findRoadAction(state: NavigatingState): GuidanceAction | null {
-  if (state.replan?.reason === 'avoidedRoad' && state.replan.failure !== null) {
-    return { icon: 'undo', label: t('navigation.avoid.resume'), onPress: allowRoadAhead };
-  }
+export function findAvoidRoadAction(state: NavigatingState): GuidanceAction | null {
   return canAvoidRoad(state) ? { icon: 'cancel', label: t('navigation.avoid.action'), onPress: avoidRoadAhead } : null;
+}
+
+/** Offered once planning around the road has failed. It must not take the position of Avoid, which a double tap would undo. */
+export function findAllowRoadAction({ replan }: NavigatingState): GuidanceAction | null {
+  const hasFailed = replan?.reason === 'avoidedRoad' && replan.failure !== null;
+  return hasFailed ? { icon: 'undo', label: t('navigation.avoid.resume'), onPress: allowRoadAhead } : null;
 }

@@ -8,14 +8,13 @@ import { requireRig } from '../../../store/rig/rigStore';
 import { sendRequest } from '../../../store/session/sendRequest';
 import { selectRoutingRig } from '../../../store/trips/tripPlanning';
 import { requireTrip, updateTrip } from '../../../store/trips/tripStore';
-import type { Replan, ReplanFailure } from '../machine/types';
+import type { ReplanFailure } from '../machine/types';
 import { isRoadOnRoute } from '../utils/avoidedRoads';
 import { formatUtterance } from '../utils/promptText';
 import { listRemainingStops, markStopReached } from '../utils/tripPlan';
 import { continueTrip, markTripCompleted } from './guidanceActions';
-import { dispatchEvent, getSession, subscribeToEffects } from './guidanceStore';
+import { dispatchEvent, getReplan, getSession, subscribeToEffects } from './guidanceStore';
 import { usePositionStore } from './positionStore';
-import { reconcileWithTrip } from './watchTrip';
 
 async function planFromPosition(tripId: string, fix: PositionFix): Promise<ReplannedRoute> {
   const trip = requireTrip(tripId);
@@ -43,16 +42,11 @@ function classifyFailure(error: unknown): ReplanFailure {
   return error instanceof OfflineError ? 'offline' : 'error';
 }
 
-function getReplan(): Replan | null {
-  const navigation = getSession()?.navigation;
-  return navigation?.phase === 'navigating' ? navigation.replan : null;
-}
-
 /** Discards the outcome if the vehicle rejoined, arrived or stopped guidance, or a later request superseded it. */
 async function replanRoute(tripId: string, fix: PositionFix): Promise<void> {
-  const replan = getReplan();
+  const replan = getReplan(getSession());
   const [outcome] = await Promise.allSettled([planFromPosition(tripId, fix)]);
-  if (getReplan() !== replan) {
+  if (getReplan(getSession()) !== replan) {
     return;
   }
   if (outcome.status === 'rejected') {
@@ -62,8 +56,6 @@ async function replanRoute(tripId: string, fix: PositionFix): Promise<void> {
   const { route, stops, rig } = outcome.value;
   useSavedGuidanceStore.setState({ replannedRoute: outcome.value });
   dispatchEvent({ type: 'replanSucceeded', plan: { route, stops } }, { plannedRig: rig });
-  // The trip or the rig may have changed during the request.
-  reconcileWithTrip();
 }
 
 function completeStop(tripId: string, stopId: string): void {

@@ -4,7 +4,7 @@ import { getTrip, useTripStore } from '../../../store/trips/tripStore';
 import { isAtDestination } from '../machine/progress';
 import { isRouteUnsafe } from '../machine/replanning';
 import { findReplanReason, listRemainingStops } from '../utils/tripPlan';
-import { dispatchEvent, getSession, useGuidanceStore } from './guidanceStore';
+import { dispatchEvent, getReplan, getSession, useGuidanceStore } from './guidanceStore';
 
 /** Stops guidance if its trip is gone or finished, and re-plans if the route no longer suits the trip or the rig. */
 export function reconcileWithTrip({ isRoadAllowedAgain = false } = {}): void {
@@ -39,7 +39,18 @@ export function watchTrip(tripId: string): Unsubscribe {
     reconcileWithTrip({ isRoadAllowedAgain: roadCount < previousRoadCount });
   });
   const unsubscribeRig = useRigStore.subscribe(() => reconcileWithTrip());
+  // A re-plan can end without covering an edit: the vehicle rejoined, or the edit came during the request.
+  const unsubscribeGuidance = useGuidanceStore.subscribe(({ session }, previousState) => {
+    if (
+      getReplan(session) === null &&
+      getReplan(previousState.session) !== null &&
+      session?.navigation.phase === 'navigating'
+    ) {
+      reconcileWithTrip();
+    }
+  });
   return () => {
+    unsubscribeGuidance();
     unsubscribeTrips();
     unsubscribeRig();
   };

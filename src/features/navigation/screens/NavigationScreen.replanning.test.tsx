@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
+import type { Trip } from '../../../shared/api/types';
 import { getRouteLine } from '../../../shared/geometry/routeLine';
 import { saveRig } from '../../../store/rig/rigStore';
-import { getTrip } from '../../../store/trips/tripStore';
+import { getTrip, updateTrip } from '../../../store/trips/tripStore';
 import { buildRig } from '../../../testing/builders';
 import { buildHttpError, type Handlers } from '../../../testing/fakeApi';
 import { listLegFixes } from '../testing/driveSimulation';
@@ -53,6 +54,17 @@ test('rejoining the saved route offline resumes its directions', async () => {
 
   expect(app.device.spokenTexts.at(-1)).toMatch(/^You’re back on the route/);
   expect(screen.getByRole('heading', { name: /Cinder Road/ })).toBeOnTheScreen();
+});
+
+test('a stop removed while off the route is still planned for after rejoining', async () => {
+  const app = await missTurnOffline();
+  const removeFirstStop = (trip: Trip) => ({ ...trip, waypoints: trip.waypoints.filter(({ order }) => order !== 1) });
+  await act(async () => updateTrip(TRIP_ID, removeFirstStop));
+  app.api.setReachable(true);
+
+  await emitFixes(app, [FIXES_BY_LEG[0][100]]);
+
+  expect(await screen.findByRole('heading', { name: /Arrive, Camp 2/ })).toBeOnTheScreen();
 });
 
 test('Avoid this road saves the road on the trip and plans around it', async () => {

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { saveEntitlement } from '../../../store/entitlement/entitlementStore';
 import { buildFreeEntitlement, createBillingStub } from '../../../store/entitlement/testing/billingStub';
 import { deleteTrip, getTrip } from '../../../store/trips/tripStore';
+import { buildTrip } from '../../../testing/builders';
 import { restartApp } from '../../../testing/renderApp';
 import { THREE_STOP_PLAN } from '../testing/plans';
 import { emitFixes, FIXES_BY_LEG, pressButton, PREVIEW_STACK, renderGuidance, TRIP_ID } from '../testing/renderTrip';
@@ -66,6 +67,21 @@ test('a stop can be marked as reached only when parked near it', async () => {
   await pressButton(app, 'I’m here');
 
   expect(screen.getByRole('heading', { name: 'You’ve arrived' })).toBeOnTheScreen();
+});
+
+test('the GPS is off at an overnight stop until Continue', async () => {
+  const [firstStop, ...laterStops] = THREE_STOP_PLAN.stops;
+  const app = await renderGuidance({
+    trip: { waypoints: [buildTrip().waypoints[0], { ...firstStop, kind: 'overnight' }, ...laterStops] },
+  });
+  await emitFixes(app, FIXES_BY_LEG[0]);
+  expect(app.services.location.stopBackgroundUpdates).toHaveBeenCalledTimes(1);
+
+  app.services.location.getCurrentPosition = () => Promise.reject(new Error('Timed out'));
+  await pressButton(app, 'Continue');
+  await emitFixes(app, FIXES_BY_LEG[1]);
+
+  expect(app.device.spokenTexts.at(-1)).toBe('You’ve arrived at Camp 2.');
 });
 
 test('after a restart the trip resumes at the next leg', async () => {

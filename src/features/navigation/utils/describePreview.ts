@@ -1,9 +1,8 @@
 import { t } from '../../../i18n';
 import type { Rig, Trip, UnitSystem } from '../../../shared/api/types';
-import { formatInches, formatLength, formatWeight } from '../../../shared/format/dimensions';
+import { formatRigDimensions } from '../../../shared/format/dimensions';
 import type { FuelGap } from '../../../shared/trip/fuelGaps';
 import type { TripWarning } from '../../../shared/trip/routeWarnings';
-import { joinFacts } from '../../places/utils/joinFacts';
 import { listPlanWarnings } from './describeGuidance';
 import { findReplanReason, restartIfFinished, type PlanPosition } from './tripPlan';
 
@@ -24,11 +23,6 @@ export function describeStalePlan(position: PlanPosition, trip: Trip, rig: Rig |
   return reason === null ? null : t(`navigation.preview.staleReasons.${reason}`);
 }
 
-export function describePlannedRig({ heightIn, lengthFt, weightLb }: Rig, units: UnitSystem): string {
-  const dimensions = [
-    formatInches(heightIn, units, 'compact'),
-    formatLength(lengthFt, units),
-    formatWeight(weightLb, units),
-  ];
-  return t('navigation.preview.routedFor', { dimensions: joinFacts(dimensions) });
+export function describePlannedRig(rig: Rig, units: UnitSystem): string {
+  return t('navigation.preview.routedFor', formatRigDimensions(rig, units));
 }
