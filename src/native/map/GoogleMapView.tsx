@@ -28,17 +28,8 @@ function getDashLength(camera: NorthUpCamera): number {
   return measureDistanceM({ lat: camera.center.lat, lon: west }, { lat: camera.center.lat, lon: east });
 }
 
-export function GoogleMapView({
-  ref,
-  theme,
-  initialBounds,
-  padding,
-  lines,
-  markers,
-  isInteractive,
-  onViewportChange,
-  onPanStart,
-}: MapViewProps): ReactElement {
+export function GoogleMapView(props: MapViewProps): ReactElement {
+  const { ref, theme, initialBounds, padding, lines, markers, isInteractive, onViewportChange, onPanStart } = props;
   const mapRef = useRef<MapView>(null);
   const [size, setSize] = useState<ViewSize | null>(null);
   const [isReady, setIsReady] = useState(false);
