@@ -39,6 +39,9 @@ impl RestrictionIndex {
     }
 
     /// Whether a restriction that blocks `rig`, in either direction, lies within `radius_mi`.
+    ///
+    /// Roads closed to all motor vehicles do not count: they are no stop's access road, and a
+    /// motorway has such a crossover every few miles.
     pub fn has_blocking_restriction_within(
         &self,
         rig: &Rig,
@@ -46,7 +49,9 @@ impl RestrictionIndex {
         radius_mi: f64,
     ) -> bool {
         self.has_rule_within(center, radius_mi * METERS_PER_MILE, |rule| {
-            rule.rig_class.includes(rig) && rule.restriction.severity(rig) == Severity::Blocking
+            rule.restriction != Restriction::MotorVehicleBan
+                && rule.rig_class.includes(rig)
+                && rule.restriction.severity(rig) == Severity::Blocking
         })
     }
 

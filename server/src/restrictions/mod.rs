@@ -10,6 +10,8 @@ mod summary;
 mod tags;
 #[cfg(test)]
 pub mod testing;
+#[cfg(test)]
+mod tests;
 mod values;
 
 pub use audit::Hit;

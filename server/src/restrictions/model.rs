@@ -40,7 +40,7 @@ pub enum Restriction {
     SeasonalClosure,
 }
 
-#[derive(Clone, Copy, Debug, PartialEq, Eq)]
+#[derive(Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord)]
 pub enum Severity {
     /// The rig may pass, possibly with a warning.
     Passable,

@@ -2,7 +2,7 @@
 
 use std::sync::LazyLock;
 
-use regex::Regex;
+use regex::{Captures, Regex};
 
 use super::{Dimension, Restriction};
 use crate::units::{INCHES_PER_FOOT, KILOGRAMS_PER_POUND, METERS_PER_INCH, POUNDS_PER_SHORT_TON};
@@ -21,6 +21,8 @@ const MAX_UNITLESS_CLEARANCE_M: f64 = 6.0;
 const MAX_UNITLESS_CLEARANCE_FT: f64 = 60.0;
 /// A larger length without a unit is in feet.
 const MAX_UNITLESS_LENGTH_M: f64 = 30.0;
+/// From here on, a weight without a unit is in pounds and not in tons.
+const MIN_UNITLESS_WEIGHT_LB: f64 = 1000.0;
 
 /// A number and its unit, then optionally a second number and its unit.
 static QUANTITY: LazyLock<Regex> = LazyLock::new(|| {
@@ -84,41 +86,53 @@ fn normalize_text(entry: &str) -> String {
 
 fn parse_quantity(dimension: Dimension, text: &str) -> Option<f64> {
     let captures = QUANTITY.captures(text)?;
-    let (number, unit) = (parse_number(&captures[1])?, &captures[2]);
-    let size_in = match (dimension, captures.get(3)) {
-        (Dimension::Weight | Dimension::AxleLoad, None) => return convert_to_pounds(number, unit),
-        (Dimension::Weight | Dimension::AxleLoad, Some(_)) => return None,
-        (_, None) if unit.is_empty() => {
-            convert_to_inches(number, infer_size_unit(dimension, number)?)?
-        }
-        (_, None) => convert_to_inches(number, unit)?,
-        (_, Some(inches)) => {
-            // Feet always come first, so swapped or repeated marks (13"1', 12'1') are unambiguous.
-            let is_feet = matches!(unit, "'" | "\"" | "ft" | "feet" | "foot");
-            let is_inches = matches!(&captures[4], "" | "'" | "\"" | "in" | "inch" | "inches");
-            if !(is_feet && is_inches) {
-                return None;
-            }
-            number * INCHES_PER_FOOT + parse_number(inches.as_str())?
-        }
-    };
-    Some(if dimension == Dimension::Length {
-        size_in / INCHES_PER_FOOT
-    } else {
-        size_in
-    })
+    match dimension {
+        Dimension::Height | Dimension::Width => parse_size_in(dimension, &captures),
+        Dimension::Length => Some(parse_size_in(dimension, &captures)? / INCHES_PER_FOOT),
+        Dimension::Weight | Dimension::AxleLoad => parse_weight_lb(&captures),
+    }
 }
 
-/// A comma before exactly three digits groups thousands. Any other comma is a decimal point.
-fn parse_number(text: &str) -> Option<f64> {
-    let integer_part = text.split('.').next()?;
-    let has_thousands_groups = integer_part
+fn parse_size_in(dimension: Dimension, captures: &Captures) -> Option<f64> {
+    let (number, unit) = (parse_decimal(&captures[1])?, &captures[2]);
+    let Some(inches) = captures.get(3) else {
+        let unit = if unit.is_empty() {
+            infer_size_unit(dimension, number)?
+        } else {
+            unit
+        };
+        return convert_to_inches(number, unit);
+    };
+    // Feet always come first, so swapped or repeated marks (13"1', 12'1') are unambiguous.
+    let is_feet = matches!(unit, "'" | "\"" | "ft" | "feet" | "foot");
+    let is_inches = matches!(&captures[4], "" | "'" | "\"" | "in" | "inch" | "inches");
+    (is_feet && is_inches).then_some(number * INCHES_PER_FOOT + parse_decimal(inches.as_str())?)
+}
+
+fn parse_weight_lb(captures: &Captures) -> Option<f64> {
+    let (digits, unit) = (&captures[1], &captures[2]);
+    // Only a weight reaches thousands, so only there does a comma before three digits group them.
+    let has_thousands_groups = digits
+        .split('.')
+        .next()?
         .split(',')
         .skip(1)
         .all(|group| group.len() == 3);
-    text.replace(',', if has_thousands_groups { "" } else { "." })
-        .parse()
-        .ok()
+    let number = if has_thousands_groups {
+        digits.replace(',', "").parse().ok()?
+    } else {
+        parse_decimal(digits)?
+    };
+    let unit = match unit {
+        "" if number >= MIN_UNITLESS_WEIGHT_LB => "lb",
+        "" => "st",
+        unit => unit,
+    };
+    convert_to_pounds(number, unit).filter(|_| captures.get(3).is_none())
+}
+
+fn parse_decimal(text: &str) -> Option<f64> {
+    text.replace(',', ".").parse().ok()
 }
 
 fn infer_size_unit(dimension: Dimension, number: f64) -> Option<&'static str> {
@@ -143,9 +157,9 @@ fn convert_to_inches(number: f64, unit: &str) -> Option<f64> {
 
 fn convert_to_pounds(number: f64, unit: &str) -> Option<f64> {
     match unit {
-        // OpenStreetMap defines no unit and `t` as tonnes. US signs mean short tons, which is
+        // OpenStreetMap defines `t` as tonnes. US signs mean short tons, which is
         // also the stricter reading.
-        "" | "t" | "st" | "ton" | "tons" => Some(number * POUNDS_PER_SHORT_TON),
+        "t" | "st" | "ton" | "tons" => Some(number * POUNDS_PER_SHORT_TON),
         "lb" | "lbs" | "pound" | "pounds" => Some(number),
         "kg" => Some(number / KILOGRAMS_PER_POUND),
         "tonne" | "tonnes" => Some(number * 1000.0 / KILOGRAMS_PER_POUND),

@@ -10,6 +10,7 @@ use super::route::{Route, RouteLeg};
 use super::store::StoredRoute;
 use super::warnings::list_warnings;
 use crate::geometry::{Coordinate, RouteLine, encode_polyline};
+use crate::restrictions::RestrictionIndex;
 
 /// A leg that starts this near to the previous leg's end starts at that point.
 const JOIN_TOLERANCE_M: f64 = 1.0;
@@ -20,7 +21,11 @@ pub struct JoinedLegs {
     pub maneuvers: Vec<Maneuver>,
 }
 
-pub fn build_route(request: RouteRequest, planned_legs: &[PlannedLeg]) -> StoredRoute {
+pub fn build_route(
+    request: RouteRequest,
+    index: &RestrictionIndex,
+    planned_legs: &[PlannedLeg],
+) -> StoredRoute {
     let JoinedLegs {
         line,
         legs,
@@ -31,7 +36,7 @@ pub fn build_route(request: RouteRequest, planned_legs: &[PlannedLeg]) -> Stored
         route_geometry: encode_polyline(line.points()),
         distance_mi: line.length_mi(),
         duration_min: legs.iter().map(|leg| leg.duration_min).sum(),
-        warnings: list_warnings(&request, planned_legs, &legs),
+        warnings: list_warnings(&request, index, planned_legs, &legs),
         check: build_check(planned_legs, &legs),
         legs,
         maneuvers,

@@ -46,7 +46,7 @@ async fn plan_route(
             PlanError::Refused(refusal) => refusal.into_api_error(&request),
             PlanError::Router(error) => error.into(),
         })?;
-    let planned = build_route(request, &legs);
+    let planned = build_route(request, &index, &legs);
     planned.request.check_distance(planned.route.distance_mi)?;
     let stored = state.routes.insert(session.account_id, planned).await?;
     prefetch_tiles(&state, &stored);

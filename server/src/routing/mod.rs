@@ -16,6 +16,6 @@ mod warnings;
 
 pub use detour::{DetourOutcome, PlannedDetour, plan_detour};
 pub use handlers::build_router;
-pub use request::{AvoidedRoad, MAX_AVOIDED_ROAD_COUNT, MAX_WAYPOINT_COUNT};
+pub use request::{AvoidedRoad, MAX_AVOIDED_ROAD_COUNT, MAX_TRIP_DISTANCE_MI, MAX_WAYPOINT_COUNT};
 pub use store::{RouteStore, StoredRoute};
 pub use valhalla::{RouterClient, RouterError};

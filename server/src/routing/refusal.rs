@@ -14,6 +14,7 @@ pub enum RefusalCause {
     NoRoadAtDestination,
     /// The router does not say at which end of the leg.
     NoRoadAtEitherEnd,
+    NoAccessRoad,
     NoConnection,
     LegTooLong,
 }
@@ -54,6 +55,10 @@ impl Refusal {
             RefusalCause::NoRoadAtEitherEnd => (
                 "no_road_nearby",
                 describe_missing_road(&format!("{origin} or {destination}")),
+            ),
+            RefusalCause::NoAccessRoad => (
+                "no_legal_route",
+                format!("We found no open road into {destination}. Choose another place."),
             ),
             RefusalCause::NoConnection => (
                 "no_legal_route",

@@ -16,7 +16,7 @@ use crate::units::METERS_PER_MILE;
 
 pub const MAX_WAYPOINT_COUNT: usize = 50;
 pub const MAX_AVOIDED_ROAD_COUNT: usize = 50;
-const MAX_TRIP_DISTANCE_MI: f64 = 6000.0;
+pub const MAX_TRIP_DISTANCE_MI: f64 = 6000.0;
 /// Consecutive waypoints nearer than this are the same place.
 const MIN_WAYPOINT_SPACING_M: f64 = 5.0;
 

@@ -130,3 +130,78 @@ fn find_hairpins(line: &RouteLine) -> Vec<f64> {
     }
     miles
 }
+
+#[cfg(test)]
+mod tests {
+    use super::ManeuverKind::{Depart, Left, Right, Roundabout, SharpLeft};
+    use super::*;
+    use crate::geometry::testing::build_line;
+    use crate::routing::valhalla::PathManeuver;
+
+    const U_SHAPE: [(f64, f64); 4] = [(-200.0, 0.0), (0.0, 0.0), (0.0, 30.0), (-200.0, 30.0)];
+
+    /// Whether each tight turn is a U-turn. The maneuver at index `i` starts at point `i`.
+    fn classify_turns(offsets_m: &[(f64, f64)], kinds: &[ManeuverKind]) -> Vec<bool> {
+        let maneuvers = kinds.iter().enumerate().map(|(index, &kind)| PathManeuver {
+            kind,
+            instruction: String::new(),
+            spoken_instruction: String::new(),
+            road_name: None,
+            exit_number: None,
+            duration_min: 0.0,
+            start_point_index: index,
+            end_point_index: index + 1,
+        });
+        let path = Path {
+            line: build_line(offsets_m),
+            maneuvers: maneuvers.collect(),
+            duration_min: 0.0,
+            unpaved_stretches: Vec::new(),
+            time_restriction_mile: None,
+        };
+        find_tight_turns(&path)
+            .iter()
+            .map(|turn| turn.is_u_turn)
+            .collect()
+    }
+
+    #[test]
+    fn two_close_turns_to_one_side_are_one_u_turn() {
+        assert_eq!(classify_turns(&U_SHAPE, &[Depart, Left, Left]), [true]);
+    }
+
+    #[test]
+    fn two_close_turns_to_opposite_sides_are_not_tight() {
+        let offsets_m = [(-200.0, 0.0), (0.0, 0.0), (0.0, 30.0), (200.0, 30.0)];
+
+        assert!(classify_turns(&offsets_m, &[Depart, Left, Right]).is_empty());
+    }
+
+    #[test]
+    fn two_distant_turns_are_not_tight() {
+        let offsets_m = U_SHAPE.map(|(east_m, north_m)| (east_m, north_m * 4.0));
+
+        assert!(classify_turns(&offsets_m, &[Depart, Left, Left]).is_empty());
+    }
+
+    #[test]
+    fn hairpin_without_a_maneuver_is_a_sharp_turn() {
+        assert_eq!(classify_turns(&U_SHAPE, &[Depart]), [false]);
+    }
+
+    #[test]
+    fn sharp_maneuver_is_reported_once() {
+        assert_eq!(
+            classify_turns(
+                &[(-200.0, 0.0), (0.0, 0.0), (-200.0, 120.0)],
+                &[Depart, SharpLeft]
+            ),
+            [false]
+        );
+    }
+
+    #[test]
+    fn roundabout_is_no_hairpin() {
+        assert!(classify_turns(&U_SHAPE, &[Depart, Roundabout]).is_empty());
+    }
+}

@@ -10,7 +10,7 @@ use super::request::RouteRequest;
 use super::route::RouteLeg;
 use super::turns::{find_tight_turns, is_reversal};
 use crate::geometry::Coordinate;
-use crate::restrictions::{Dimension, Restriction, RestrictionKind};
+use crate::restrictions::{Dimension, Restriction, RestrictionIndex, RestrictionKind};
 use crate::rigs::Rig;
 use crate::units::METERS_PER_MILE;
 
@@ -19,6 +19,10 @@ const LONG_RIG_THRESHOLD_FT: f64 = 40.0;
 const MIN_COMFORTABLE_CLEARANCE_IN: f64 = 6.0;
 /// A route that stays farther than this from a waypoint ends short of it.
 const MAX_WAYPOINT_GAP_M: f64 = 100.0;
+/// Applies instead when a restriction lies in the gap, lest the driver go the rest of the way.
+const MAX_RESTRICTED_GAP_M: f64 = 25.0;
+/// A route that stops at a restriction ends up to this far before it.
+const SNAP_TOLERANCE_MI: f64 = 5.0 / METERS_PER_MILE;
 
 #[derive(Clone, Debug, PartialEq, Serialize, Deserialize, ToSchema)]
 #[serde(tag = "kind", rename_all = "snake_case")]
@@ -70,6 +74,7 @@ pub struct RouteWarning {
 
 pub fn list_warnings(
     request: &RouteRequest,
+    index: &RestrictionIndex,
     planned_legs: &[PlannedLeg],
     legs: &[RouteLeg],
 ) -> Vec<RouteWarning> {
@@ -84,7 +89,7 @@ pub fn list_warnings(
             warnings: &mut warnings,
         };
         collector.add_turn_around(arrival_heading_deg);
-        collector.add_waypoint_gaps(request);
+        collector.add_waypoint_gaps(request, index);
         collector.add_restrictions(&request.rig);
         collector.add_road_conditions();
         collector.add_tight_turns(&request.rig);
@@ -142,18 +147,24 @@ impl WarningCollector<'_> {
         }
     }
 
-    fn add_waypoint_gaps(&mut self, request: &RouteRequest) {
+    fn add_waypoint_gaps(&mut self, request: &RouteRequest, index: &RestrictionIndex) {
         let line = &self.leg.path.line;
         let start = (self.leg_index == 0).then_some((0, 0.0));
         for (waypoint_index, leg_mile) in start
             .into_iter()
             .chain([(self.leg_index + 1, line.length_mi())])
         {
-            let gap_m = request.waypoints[waypoint_index]
-                .position()
-                .distance_m(line.point_at(leg_mile));
-            if gap_m > MAX_WAYPOINT_GAP_M {
-                let distance_mi = gap_m / METERS_PER_MILE;
+            let waypoint = request.waypoints[waypoint_index].position();
+            let gap_m = waypoint.distance_m(line.point_at(leg_mile));
+            let distance_mi = gap_m / METERS_PER_MILE;
+            let is_restricted = || {
+                index.has_blocking_restriction_within(
+                    &request.rig,
+                    waypoint,
+                    distance_mi + SNAP_TOLERANCE_MI,
+                )
+            };
+            if gap_m > MAX_WAYPOINT_GAP_M || (gap_m > MAX_RESTRICTED_GAP_M && is_restricted()) {
                 self.add_warning(
                     WarningDetail::EndsShort {
                         waypoint_index,

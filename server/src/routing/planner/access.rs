@@ -34,8 +34,8 @@ impl Planner<'_> {
             .locate_roads(self.rig, &[place], SEARCH_RADIUS_M)
             .await?
             .remove(0);
-        let access_road = choose_access_road(&roads)
-            .ok_or(PlanError::Refused(RefusalCause::NoRoadAtDestination))?;
+        let access_road =
+            choose_access_road(&roads).ok_or(PlanError::Refused(RefusalCause::NoAccessRoad))?;
         let reaches_place = |leg: &PlannedLeg| {
             measure_gap_m(leg) <= access_road.distance_m + ACCESS_TOLERANCE_M
                 && (access_road.kind == RoadKind::Track || !ends_on_track(leg, &roads))
@@ -63,7 +63,7 @@ impl Planner<'_> {
         if reaches_place(&leg) {
             Ok(leg)
         } else {
-            Err(PlanError::Refused(RefusalCause::NoConnection))
+            Err(PlanError::Refused(RefusalCause::NoAccessRoad))
         }
     }
 }

@@ -46,7 +46,9 @@ impl Planner<'_> {
     ) -> Result<RefusalCause, RouterError> {
         if !matches!(
             cause,
-            RefusalCause::NoConnection | RefusalCause::NoRoadAtEitherEnd
+            RefusalCause::NoConnection
+                | RefusalCause::NoAccessRoad
+                | RefusalCause::NoRoadAtEitherEnd
         ) {
             return Ok(cause);
         }

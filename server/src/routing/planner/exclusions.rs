@@ -3,8 +3,8 @@
 use std::ops::Range;
 
 use crate::geometry::{
-    Coordinate, LocalPlane, RouteLine, Vector, measure_turn_deg, merge_stretches,
-    project_onto_segment,
+    Coordinate, LocalPlane, RouteLine, SegmentProjection, Vector, measure_turn_deg,
+    merge_stretches, project_onto_segment,
 };
 use crate::restrictions::Hit;
 use crate::routing::request::AvoidedRoad;
@@ -17,6 +17,8 @@ const EXCLUSION_FRACTION: f64 = 0.37;
 const NODE_APPROACH_MI: f64 = 5.0 / METERS_PER_MILE;
 /// Nearer than this to a path's start, a node has no edge leading to it.
 const MIN_APPROACH_MI: f64 = 0.5 / METERS_PER_MILE;
+/// A point on a junction means the road that starts there, so it is moved this far along its heading.
+const AVOIDED_ROAD_OFFSET_M: f64 = 1.0;
 const AVOIDED_ROAD_TOLERANCE_M: f64 = 5.0;
 const AVOIDED_ROAD_TOLERANCE_DEG: f64 = 40.0;
 
@@ -51,26 +53,9 @@ pub fn exclude_hits(line: &RouteLine, hits: &[&Hit]) -> Vec<Location> {
 
 /// The exclusion for `road`, if `line` passes it in either direction.
 pub fn exclude_avoided_road(line: &RouteLine, road: &AvoidedRoad) -> Option<Location> {
-    let plane = LocalPlane::new(Coordinate {
-        lat: road.lat,
-        lon: road.lon,
-    });
-    let passes = line
-        .points()
-        .windows(2)
-        .enumerate()
-        .filter_map(|(index, pair)| {
-            let projection =
-                project_onto_segment(Vector::ZERO, plane.project(pair[0]), plane.project(pair[1]));
-            if projection.distance_m > AVOIDED_ROAD_TOLERANCE_M || pair[0] == pair[1] {
-                return None;
-            }
-            let angle_deg = measure_turn_deg(road.heading_deg, pair[0].heading_deg(pair[1])).abs();
-            (angle_deg.min(180.0 - angle_deg) <= AVOIDED_ROAD_TOLERANCE_DEG)
-                .then_some((index, projection))
-        });
-    let (index, projection) =
-        passes.min_by(|(_, a), (_, b)| a.distance_m.total_cmp(&b.distance_m))?;
+    // A line that turns off just before the point is within the tolerance too, but goes no further.
+    find_pass(line, road, AVOIDED_ROAD_OFFSET_M + AVOIDED_ROAD_TOLERANCE_M)?;
+    let (index, projection) = find_pass(line, road, AVOIDED_ROAD_OFFSET_M)?;
     let mile = line.mile_at(index, projection.fraction);
     Some(exclude_stretch(
         line,
@@ -78,6 +63,38 @@ pub fn exclude_avoided_road(line: &RouteLine, road: &AvoidedRoad) -> Option<Loca
         mile + NODE_APPROACH_MI,
         line.mile_at(index, 0.5),
     ))
+}
+
+/// The segment of `line` that runs along `road` at `offset_m` past its point.
+fn find_pass(
+    line: &RouteLine,
+    road: &AvoidedRoad,
+    offset_m: f64,
+) -> Option<(usize, SegmentProjection)> {
+    let plane = LocalPlane::new(Coordinate {
+        lat: road.lat,
+        lon: road.lon,
+    });
+    let (sine, cosine) = road.heading_deg.to_radians().sin_cos();
+    let target = Vector {
+        x: sine * offset_m,
+        y: cosine * offset_m,
+    };
+    let passes = line
+        .points()
+        .windows(2)
+        .enumerate()
+        .filter_map(|(index, pair)| {
+            let projection =
+                project_onto_segment(target, plane.project(pair[0]), plane.project(pair[1]));
+            if projection.distance_m > AVOIDED_ROAD_TOLERANCE_M || pair[0] == pair[1] {
+                return None;
+            }
+            let angle_deg = measure_turn_deg(road.heading_deg, pair[0].heading_deg(pair[1])).abs();
+            (angle_deg.min(180.0 - angle_deg) <= AVOIDED_ROAD_TOLERANCE_DEG)
+                .then_some((index, projection))
+        });
+    passes.min_by(|(_, a), (_, b)| a.distance_m.total_cmp(&b.distance_m))
 }
 
 /// A point within the stretch, and inside the segment at `segment_mile`. A point on a vertex could

@@ -10,9 +10,9 @@ use crate::units::METERS_PER_MILE;
 const MAX_ROUND_COUNT: usize = 12;
 /// Valhalla's default limit on the exclusions of one request.
 const MAX_EXCLUSION_COUNT: usize = 50;
-/// An end point on a restricted road may move this far to a legal one.
+/// An end point that no legal path reaches may move this far to another road.
 const END_POINT_RADIUS_M: u32 = 100;
-const END_POINT_TOLERANCE_MI: f64 = 1.0 / METERS_PER_MILE;
+const END_POINT_RADIUS_MI: f64 = END_POINT_RADIUS_M as f64 / METERS_PER_MILE;
 
 #[derive(Clone, Copy, Debug)]
 pub struct LegRequest {
@@ -27,11 +27,14 @@ pub struct LegRequest {
 pub struct LegSearch<'a> {
     planner: &'a Planner<'a>,
     request: LegRequest,
+    initial_profile: Profile,
     profile: Profile,
     exclusions: Vec<Location>,
     avoided_restrictions: Vec<RestrictionSummary>,
     /// What was excluded last, and so is the cause if no path remains.
     last_obstacle: Option<RefusalCause>,
+    is_origin_obstructed: bool,
+    is_destination_obstructed: bool,
 }
 
 impl<'a> LegSearch<'a> {
@@ -39,10 +42,13 @@ impl<'a> LegSearch<'a> {
         Self {
             planner,
             request,
+            initial_profile: profile,
             profile,
             exclusions: Vec::new(),
             avoided_restrictions: Vec::new(),
             last_obstacle: None,
+            is_origin_obstructed: false,
+            is_destination_obstructed: false,
         }
     }
 
@@ -70,7 +76,11 @@ impl<'a> LegSearch<'a> {
                     avoided_restrictions: self.avoided_restrictions.clone(),
                 });
             }
-            self.widen_restricted_end_points(&path, &blocking_hits);
+            for hit in &blocking_hits {
+                self.is_origin_obstructed |= hit.start_mile <= END_POINT_RADIUS_MI;
+                self.is_destination_obstructed |=
+                    path.line.length_mi() - hit.end_mile <= END_POINT_RADIUS_MI;
+            }
             self.exclude_restrictions(&path, &blocking_hits);
         }
         Err(self.build_refusal(NoPath::NotFound))
@@ -99,25 +109,25 @@ impl<'a> LegSearch<'a> {
         self.exclusions.len() > previous_count
     }
 
-    /// The router snaps to an excluded road all the same, so it needs other candidates.
-    fn widen_restricted_end_points(&mut self, path: &Path, hits: &[&Hit]) {
-        let LegRequest {
-            origin,
-            destination,
-            ..
-        } = &mut self.request;
-        for (location, mile) in [(origin, 0.0), (destination, path.line.length_mi())] {
-            let is_restricted = hits.iter().any(|hit| {
-                (hit.start_mile - END_POINT_TOLERANCE_MI..=hit.end_mile + END_POINT_TOLERANCE_MI)
-                    .contains(&mile)
-            });
-            if is_restricted && location.road_filter != RoadFilter::Exact {
+    /// Lets each end point that is on or just behind an excluded restriction move to another road,
+    /// since the router snaps to excluded roads all the same. Returns whether one changed.
+    fn widen_obstructed_end_points(&mut self) -> bool {
+        let mut has_changed = false;
+        let locations = [&mut self.request.origin, &mut self.request.destination];
+        for (location, is_obstructed) in locations
+            .into_iter()
+            .zip([self.is_origin_obstructed, self.is_destination_obstructed])
+        {
+            if is_obstructed && location.radius_m == 0 && location.road_filter != RoadFilter::Exact
+            {
                 location.radius_m = END_POINT_RADIUS_M;
+                has_changed = true;
             }
         }
+        has_changed
     }
 
-    /// Requests a path, and relaxes the profile for as long as there is none.
+    /// Requests a path, and relaxes the profile and then the end points for as long as there is none.
     async fn request_path(&mut self) -> Result<Path, PlanError<RefusalCause>> {
         if self.exclusions.len() > MAX_EXCLUSION_COUNT {
             return Err(self.build_refusal(NoPath::NotFound));
@@ -134,6 +144,7 @@ impl<'a> LegSearch<'a> {
             };
             match (reason, self.profile.relax(rig)) {
                 (NoPath::NoRoadNearby | NoPath::NotFound, Some(profile)) => self.profile = profile,
+                _ if self.widen_obstructed_end_points() => self.profile = self.initial_profile,
                 _ => return Err(self.build_refusal(reason)),
             }
         }

@@ -9,4 +9,6 @@ mod response;
 pub use client::{NoPath, RouterClient, RouterError};
 pub use locate::{NearbyRoad, RoadKind};
 pub use path::Path;
+#[cfg(test)]
+pub use path::PathManeuver;
 pub use request::{Location, Profile, RoadFilter};

@@ -132,6 +132,8 @@ pub fn build_route_body(
     recosting["costing"] = json!("truck");
     recosting["name"] = json!("rv");
     recosting["top_speed"] = json!(RV_TOP_SPEED_KPH);
+    // With this option set, a leg that ends unpaved gets no recosted time at all.
+    recosting["exclude_unpaved"] = json!(false);
     body["recostings"] = json!([recosting]);
     body
 }
