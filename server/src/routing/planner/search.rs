@@ -133,8 +133,8 @@ impl<'a> LegSearch<'a> {
             return Err(self.build_refusal(NoPath::NotFound));
         }
         let Planner { router, rig, .. } = self.planner;
-        let locations = [self.request.origin, self.request.destination];
         loop {
+            let locations = [self.request.origin, self.request.destination];
             let reason = match router
                 .request_paths(rig, self.profile, &locations, &self.exclusions)
                 .await?

@@ -131,6 +131,10 @@ fn convert_leg(leg: Leg) -> anyhow::Result<Path> {
         Some(time_s) => time_s / SECONDS_PER_MINUTE,
         None => maneuvers.iter().map(|maneuver| maneuver.duration_min).sum(),
     };
+    ensure!(
+        duration_min >= 0.0,
+        "negative leg time: duration_min={duration_min}"
+    );
     Ok(Path {
         line,
         maneuvers,

@@ -1,4 +1,3 @@
-use axum::http::StatusCode;
 use pullthru_server::geometry::{Coordinate, encode_polyline};
 use serde_json::json;
 use wiremock::matchers::body_string_contains;
@@ -7,8 +6,8 @@ use super::mock_router::{
     build_leg, list_router_requests, mock_route, mount_straight_router, respond_with_error,
     respond_with_legs, respond_with_straight_legs,
 };
-use super::{DESTINATION, ORIGIN, assert_error, plan_route, post_route, start_app_with_road};
-use crate::support::{RigBuilder, TestApp};
+use super::{DESTINATION, ORIGIN, plan_route, post_route, start_app_with_road};
+use crate::support::{RigBuilder, TestApp, assert_error};
 
 const LOW_BRIDGE: [(&str, &str); 1] = [("maxheight", "10'6\"")];
 const BYPASS: [Coordinate; 3] = [
@@ -51,11 +50,7 @@ async fn router_that_ignores_exclusions_gets_no_path_through() {
 
     let response = post_route(&client, &[ORIGIN, DESTINATION]).await;
 
-    assert_error(
-        &response,
-        StatusCode::UNPROCESSABLE_ENTITY,
-        "no_legal_route",
-    );
+    assert_error(&response, 422, "no_legal_route");
 }
 
 #[tokio::test]
@@ -140,9 +135,5 @@ async fn server_without_an_import_plans_nothing() {
 
     let response = post_route(&app.create_guest_client().await, &[ORIGIN, DESTINATION]).await;
 
-    assert_error(
-        &response,
-        StatusCode::SERVICE_UNAVAILABLE,
-        "map_not_imported",
-    );
+    assert_error(&response, 503, "map_not_imported");
 }

@@ -1,17 +1,15 @@
 use std::time::Duration;
 
-use axum::http::StatusCode;
 use serde_json::{Value, json};
+use tokio::net::TcpSocket;
 use wiremock::ResponseTemplate;
 
 use super::mock_router::{build_leg, mock_route, respond_with_error, respond_with_legs};
-use super::{DESTINATION, ORIGIN, assert_error, post_route, start_app_with_road};
+use super::{DESTINATION, ORIGIN, post_route, start_app_with_road};
+use crate::osm::extract::ExtractBuilder;
+use crate::support::{TestApp, assert_error};
 
-async fn assert_each_fails(
-    router_responses: Vec<ResponseTemplate>,
-    status: StatusCode,
-    code: &str,
-) {
+async fn assert_each_fails(router_responses: Vec<ResponseTemplate>, status: u16, code: &str) {
     let (app, client) = start_app_with_road(&[]).await;
     for router_response in router_responses {
         let _mock = mock_route()
@@ -27,12 +25,7 @@ async fn assert_each_fails(
 }
 
 async fn assert_router_unavailable(router_responses: Vec<ResponseTemplate>) {
-    assert_each_fails(
-        router_responses,
-        StatusCode::SERVICE_UNAVAILABLE,
-        "router_unavailable",
-    )
-    .await;
+    assert_each_fails(router_responses, 503, "router_unavailable").await;
 }
 
 fn respond_with_altered_leg(pointer: &str, value: Value) -> ResponseTemplate {
@@ -44,6 +37,26 @@ fn respond_with_altered_leg(pointer: &str, value: Value) -> ResponseTemplate {
 #[tokio::test]
 async fn failing_router_is_reported_as_unavailable() {
     assert_router_unavailable(vec![ResponseTemplate::new(502), respond_with_error(199)]).await;
+}
+
+#[tokio::test]
+async fn router_that_refuses_connections_is_reported_as_unavailable() {
+    // Bound, so that no other test gets the port, but not listening.
+    let socket = TcpSocket::new_v4().unwrap();
+    socket.bind(([127, 0, 0, 1], 0).into()).unwrap();
+    let router_url = format!("http://{}", socket.local_addr().unwrap());
+    let app = TestApp::builder()
+        .with_config(move |config| config.router_url = router_url.parse().unwrap())
+        .start()
+        .await;
+    ExtractBuilder::default()
+        .road(&[ORIGIN, DESTINATION], &[])
+        .import(&app)
+        .await;
+
+    let response = post_route(&app.create_guest_client().await, &[ORIGIN, DESTINATION]).await;
+
+    assert_error(&response, 503, "router_unavailable");
 }
 
 #[tokio::test]
@@ -62,6 +75,7 @@ async fn invalid_router_response_is_reported_as_unavailable() {
         respond_with_altered_leg("/shape", json!("not a polyline")),
         respond_with_altered_leg("/maneuvers", json!([])),
         respond_with_altered_leg("/maneuvers/1/begin_shape_index", json!(99)),
+        respond_with_altered_leg("/summary/time", json!(-60)),
     ])
     .await;
 }
@@ -79,22 +93,12 @@ async fn path_planned_with_a_replaced_option_is_rejected() {
 
 #[tokio::test]
 async fn point_far_from_any_road_is_refused() {
-    assert_each_fails(
-        vec![respond_with_error(171)],
-        StatusCode::UNPROCESSABLE_ENTITY,
-        "no_road_nearby",
-    )
-    .await;
+    assert_each_fails(vec![respond_with_error(171)], 422, "no_road_nearby").await;
 }
 
 #[tokio::test]
 async fn unconnected_points_are_refused() {
     let responses = vec![respond_with_error(170), respond_with_error(442)];
 
-    assert_each_fails(
-        responses,
-        StatusCode::UNPROCESSABLE_ENTITY,
-        "no_legal_route",
-    )
-    .await;
+    assert_each_fails(responses, 422, "no_legal_route").await;
 }

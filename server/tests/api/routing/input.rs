@@ -1,13 +1,9 @@
-use axum::http::StatusCode;
 use pullthru_server::geometry::Coordinate;
-use serde_json::json;
+use serde_json::{Value, json};
 
 use super::mock_router::{build_leg, list_router_requests, mock_route, respond_with_legs};
-use super::{
-    DESTINATION, ORIGIN, assert_error, post_route, start_app_with_road,
-    start_app_with_straight_router,
-};
-use crate::support::RigBuilder;
+use super::{DESTINATION, ORIGIN, post_route, start_app_with_road, start_app_with_straight_router};
+use crate::support::{RigBuilder, assert_error, assert_field_error};
 
 const SEATTLE: Coordinate = Coordinate {
     lat: 47.6,
@@ -48,7 +44,8 @@ async fn invalid_field_is_named_and_never_reaches_the_router() {
 
         let response = client.post("/route").json(&request).await;
 
-        let error = assert_error(&response, StatusCode::UNPROCESSABLE_ENTITY, "invalid_input");
+        assert_error(&response, 422, "invalid_input");
+        let error: Value = response.json();
         assert!(error["fieldErrors"][expected_path].is_string(), "{error}");
     }
     assert!(list_router_requests(&app).await.is_empty());
@@ -60,10 +57,10 @@ async fn identical_end_points_are_refused() {
 
     let response = post_route(&client, &[ORIGIN, ORIGIN]).await;
 
-    let error = assert_error(&response, StatusCode::UNPROCESSABLE_ENTITY, "invalid_input");
-    assert_eq!(
-        error["message"],
-        "You chose the same place for the start and the destination. Change one of them."
+    assert_field_error(
+        &response,
+        "waypoints[1]",
+        "You chose the same place for the start and the destination. Change one of them.",
     );
 }
 
@@ -82,7 +79,7 @@ async fn waypoints_beyond_the_distance_limit_never_reach_the_router() {
 
     let response = post_route(&client, &[SEATTLE, MIAMI, SEATTLE, MIAMI]).await;
 
-    assert_error(&response, StatusCode::UNPROCESSABLE_ENTITY, "trip_too_long");
+    assert_error(&response, 422, "trip_too_long");
     assert!(list_router_requests(&app).await.is_empty());
 }
 
@@ -97,5 +94,5 @@ async fn route_beyond_the_distance_limit_is_refused() {
 
     let response = post_route(&client, &[SEATTLE, MIAMI]).await;
 
-    assert_error(&response, StatusCode::UNPROCESSABLE_ENTITY, "trip_too_long");
+    assert_error(&response, 422, "trip_too_long");
 }

@@ -6,7 +6,6 @@ pub mod mock_router;
 mod planning;
 mod storage;
 
-use axum::http::StatusCode;
 use axum_test::TestResponse;
 use pullthru_server::geometry::Coordinate;
 use serde_json::{Value, json};
@@ -56,13 +55,4 @@ async fn plan_route(client: &TestClient, waypoints: &[Coordinate]) -> Value {
     let response = post_route(client, waypoints).await;
     response.assert_status_ok();
     response.json()
-}
-
-/// Returns the error body.
-#[track_caller]
-fn assert_error(response: &TestResponse, status: StatusCode, code: &str) -> Value {
-    response.assert_status(status);
-    let body: Value = response.json();
-    assert_eq!(body["code"], code);
-    body
 }

@@ -1,9 +1,8 @@
-use axum::http::StatusCode;
 use serde_json::{Value, json};
 
 use super::mock_router::mount_straight_router;
-use super::{DESTINATION, ORIGIN, assert_error, plan_route, start_app_with_road};
-use crate::support::{TestApp, TestClient};
+use super::{DESTINATION, ORIGIN, plan_route, start_app_with_road};
+use crate::support::{TestApp, TestClient, assert_error};
 
 /// Returns the route's owner, its URL path and the route.
 async fn store_route() -> (TestApp, TestClient, String, Value) {
@@ -34,11 +33,7 @@ async fn route_of_another_account_is_not_found() {
     let other_client = app.create_guest_client().await;
 
     for path in [format!("{path}/avoided-restrictions"), path] {
-        assert_error(
-            &other_client.get(&path).await,
-            StatusCode::NOT_FOUND,
-            "route_not_found",
-        );
+        assert_error(&other_client.get(&path).await, 404, "route_not_found");
     }
 }
 
