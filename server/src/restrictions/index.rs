@@ -40,8 +40,8 @@ impl RestrictionIndex {
 
     /// Whether a restriction that blocks `rig`, in either direction, lies within `radius_mi`.
     ///
-    /// Roads closed to all motor vehicles do not count: they are no stop's access road, and a
-    /// motorway has such a crossover every few miles.
+    /// Roads closed to all motor vehicles do not count, since a motorway has such a crossover every
+    /// few miles. `has_closed_road_within` finds those.
     pub fn has_blocking_restriction_within(
         &self,
         rig: &Rig,
@@ -52,6 +52,12 @@ impl RestrictionIndex {
             rule.restriction != Restriction::MotorVehicleBan
                 && rule.rig_class.includes(rig)
                 && rule.restriction.severity(rig) == Severity::Blocking
+        })
+    }
+
+    pub fn has_closed_road_within(&self, center: Coordinate, radius_mi: f64) -> bool {
+        self.has_rule_within(center, radius_mi * METERS_PER_MILE, |rule| {
+            rule.restriction == Restriction::MotorVehicleBan
         })
     }
 

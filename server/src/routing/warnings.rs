@@ -157,12 +157,10 @@ impl WarningCollector<'_> {
             let waypoint = request.waypoints[waypoint_index].position();
             let gap_m = waypoint.distance_m(line.point_at(leg_mile));
             let distance_mi = gap_m / METERS_PER_MILE;
+            let radius_mi = distance_mi + SNAP_TOLERANCE_MI;
             let is_restricted = || {
-                index.has_blocking_restriction_within(
-                    &request.rig,
-                    waypoint,
-                    distance_mi + SNAP_TOLERANCE_MI,
-                )
+                index.has_blocking_restriction_within(&request.rig, waypoint, radius_mi)
+                    || index.has_closed_road_within(waypoint, radius_mi)
             };
             if gap_m > MAX_WAYPOINT_GAP_M || (gap_m > MAX_RESTRICTED_GAP_M && is_restricted()) {
                 self.add_warning(

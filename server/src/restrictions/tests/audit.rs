@@ -116,7 +116,7 @@ fn proximity_query_respects_its_radius() {
 }
 
 #[test]
-fn proximity_query_ignores_what_cannot_block_a_stop() {
+fn proximity_query_ignores_passable_and_closed_roads() {
     assert!(!has_blocking_restriction(
         &[
             ("maxheight", "14'"),
@@ -126,4 +126,14 @@ fn proximity_query_ignores_what_cannot_block_a_stop() {
         ],
         2.0
     ));
+}
+
+#[test]
+fn closed_road_query_finds_only_roads_closed_to_every_rig() {
+    let results = [("access", "no"), ("trailer", "no")].map(|tag| {
+        RestrictionIndex::new(1, vec![build_way(&WAY, &[tag])])
+            .has_closed_road_within(build_point(0.0, 100.0), 1.0)
+    });
+
+    assert_eq!(results, [true, false]);
 }

@@ -36,8 +36,9 @@ impl Planner<'_> {
             .remove(0);
         let access_road =
             choose_access_road(&roads).ok_or(PlanError::Refused(RefusalCause::NoAccessRoad))?;
+        let max_gap_m = access_road.distance_m + ACCESS_TOLERANCE_M;
         let reaches_place = |leg: &PlannedLeg| {
-            measure_gap_m(leg) <= access_road.distance_m + ACCESS_TOLERANCE_M
+            measure_gap_m(leg) <= max_gap_m
                 && (access_road.kind == RoadKind::Track || !ends_on_track(leg, &roads))
         };
         if result.as_ref().is_ok_and(reaches_place) {
@@ -61,10 +62,10 @@ impl Planner<'_> {
             result?
         };
         if reaches_place(&leg) {
-            Ok(leg)
-        } else {
-            Err(PlanError::Refused(RefusalCause::NoAccessRoad))
+            return Ok(leg);
         }
+        let cause = self.explain_missing_access(request, max_gap_m).await?;
+        Err(PlanError::Refused(cause))
     }
 }
 

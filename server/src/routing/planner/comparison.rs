@@ -46,9 +46,7 @@ impl Planner<'_> {
     ) -> Result<RefusalCause, RouterError> {
         if !matches!(
             cause,
-            RefusalCause::NoConnection
-                | RefusalCause::NoAccessRoad
-                | RefusalCause::NoRoadAtEitherEnd
+            RefusalCause::NoConnection | RefusalCause::NoRoadAtEitherEnd
         ) {
             return Ok(cause);
         }
@@ -68,6 +66,24 @@ impl Planner<'_> {
             }
             _ => cause,
         })
+    }
+
+    /// Why no legal leg ends within `max_gap_m` of a place. A restriction is the cause only if an
+    /// unrestricted path does end there.
+    pub(super) async fn explain_missing_access(
+        &self,
+        request: LegRequest,
+        max_gap_m: f64,
+    ) -> Result<RefusalCause, RouterError> {
+        let place = request.destination.position;
+        let last_hit = self
+            .compare_leg(request.origin, request.destination)
+            .await?
+            .filter(|comparison| comparison.line.end().distance_m(place) <= max_gap_m)
+            .and_then(|mut comparison| comparison.blocking_hits.pop());
+        Ok(last_hit.map_or(RefusalCause::NoAccessRoad, |hit| {
+            RefusalCause::Restriction(hit.summarize())
+        }))
     }
 
     async fn find_roadless_end(&self, request: LegRequest) -> Option<RefusalCause> {

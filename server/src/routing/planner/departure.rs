@@ -1,6 +1,7 @@
 //! Chooses whether the rig drives on from a stop or turns around there.
 
 use super::search::LegRequest;
+use super::surface::NEGLIGIBLE_UNPAVED_MI;
 use super::{LegResult, PlanError, PlannedLeg, Planner};
 use crate::routing::turns::find_reversals;
 use crate::routing::valhalla::{Location, Path};
@@ -8,7 +9,6 @@ use crate::units::METERS_PER_MILE;
 
 /// Driving on may add this much distance before turning around is preferred.
 const MAX_ADDED_MI: f64 = 2.5;
-const MAX_ADDED_UNPAVED_MI: f64 = 0.5;
 
 impl Planner<'_> {
     pub(super) async fn choose_departure(
@@ -46,7 +46,7 @@ fn is_improvable(leg: &PlannedLeg) -> bool {
     let line = &leg.path.line;
     let straight_mi = line.start().distance_m(line.end()) / METERS_PER_MILE;
     line.length_mi() - straight_mi > MAX_ADDED_MI
-        || leg.path.unpaved_mi() > MAX_ADDED_UNPAVED_MI
+        || leg.path.unpaved_mi() > NEGLIGIBLE_UNPAVED_MI
         || count_difficulties(leg) > 0
 }
 
@@ -59,7 +59,7 @@ fn is_clearly_better(turning_leg: &PlannedLeg, onward_leg: &PlannedLeg) -> bool 
         return turning_count < onward_count;
     }
     onward_leg.path.line.length_mi() - turning_leg.path.line.length_mi() > MAX_ADDED_MI
-        || onward_leg.path.unpaved_mi() - turning_leg.path.unpaved_mi() > MAX_ADDED_UNPAVED_MI
+        || onward_leg.path.unpaved_mi() - turning_leg.path.unpaved_mi() > NEGLIGIBLE_UNPAVED_MI
 }
 
 /// Reversing at a dead end further on counts, as it is no easier than turning at the stop.

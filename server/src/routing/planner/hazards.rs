@@ -13,12 +13,13 @@ const MIN_TRUCK_BAN_GAIN_M: f64 = 50.0;
 
 impl Planner<'_> {
     /// The legal leg with the fewest hazards.
-    pub(super) async fn find_best_leg(
+    pub(super) async fn find_safest_leg(
         &self,
         request: LegRequest,
+        profile: Profile,
         draft: Option<Path>,
     ) -> LegResult {
-        let mut search = LegSearch::new(self, request, Profile::STRICT);
+        let mut search = LegSearch::new(self, request, profile);
         let leg = search.find_legal_leg(draft).await?;
         if !search.profile().allows_truck_bans && self.stops_at_truck_ban(request, &leg) {
             let mut relaxed_search =

@@ -1,8 +1,9 @@
 //! Turns the router's paths into legs that break no mapped restriction.
 //!
 //! Each layer calls the next: `trip` plans the legs in order, `access` ends a leg on a place's own
-//! road, `departure` chooses between driving on and turning around, `hazards` bypasses fords and
-//! rough roads, and `search` audits each path and requests another until one is legal.
+//! road, `departure` chooses between driving on and turning around, `surface` keeps unpaved road
+//! short, `hazards` bypasses fords and rough roads, and `search` audits each path and requests
+//! another until one is legal.
 
 mod access;
 mod comparison;

@@ -92,6 +92,13 @@ impl Profile {
         ignores_restrictions: true,
     };
 
+    pub fn allow_unpaved(self) -> Self {
+        Self {
+            allows_unpaved: true,
+            ..self
+        }
+    }
+
     pub fn allow_truck_bans(self) -> Self {
         Self {
             allows_truck_bans: true,
@@ -102,10 +109,7 @@ impl Profile {
     /// The profile to try when this one finds no path.
     pub fn relax(self, rig: &Rig) -> Option<Self> {
         if !self.allows_unpaved {
-            return Some(Self {
-                allows_unpaved: true,
-                ..self
-            });
+            return Some(self.allow_unpaved());
         }
         (is_heavy(rig) && !self.allows_truck_bans).then(|| self.allow_truck_bans())
     }

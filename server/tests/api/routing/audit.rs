@@ -1,6 +1,7 @@
 use pullthru_server::geometry::{Coordinate, encode_polyline};
 use serde_json::json;
-use wiremock::matchers::body_string_contains;
+use wiremock::matchers::{body_string_contains, path};
+use wiremock::{Mock, ResponseTemplate};
 
 use super::mock_router::{
     build_leg, list_router_requests, mock_route, mount_straight_router, respond_with_error,
@@ -68,6 +69,37 @@ async fn refusal_names_the_restriction_that_stopped_the_router() {
         "message": "No route from the start to the destination fits your rig. \
                     The way there has a height limit of 10 ft 6 in on Mill Road.",
         "legIndex": 0,
+    }));
+}
+
+#[tokio::test]
+async fn refusal_blames_no_restriction_for_a_place_that_no_vehicle_reaches() {
+    let (app, client) = start_app_with_road(&LOW_BRIDGE).await;
+    mock_route()
+        .and(body_string_contains("ignore_restrictions"))
+        .respond_with(respond_with_legs(&[build_leg(&[ORIGIN, DESTINATION])]))
+        .mount(&app.router)
+        .await;
+    mock_route()
+        .respond_with(respond_with_legs(&[build_leg(&BYPASS)]))
+        .mount(&app.router)
+        .await;
+    // Both paths end 330 m from the place and its road.
+    let (lat, lon) = (DESTINATION.lat + 0.003, DESTINATION.lon);
+    let nearby_roads = json!([{ "edges": [{ "correlated_lat": lat, "correlated_lon": lon }] }]);
+    Mock::given(path("/locate"))
+        .respond_with(ResponseTemplate::new(200).set_body_json(nearby_roads))
+        .mount(&app.router)
+        .await;
+    let waypoints = json!([ORIGIN, { "lat": lat, "lon": lon, "placeId": "node-1" }]);
+
+    let response = client
+        .post("/route")
+        .json(&json!({ "rig": RigBuilder::new().build(), "waypoints": waypoints }))
+        .await;
+
+    response.assert_json_contains(&json!({
+        "message": "We found no open road into the destination. Choose another place.",
     }));
 }
 

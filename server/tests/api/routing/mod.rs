@@ -5,6 +5,7 @@ mod input;
 pub mod mock_router;
 mod planning;
 mod storage;
+mod surface;
 
 use axum_test::TestResponse;
 use pullthru_server::geometry::Coordinate;
