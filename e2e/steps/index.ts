@@ -28,6 +28,7 @@ export async function choosePlace(page: Page, rowName: string, placeName: string
   await page.getByRole('button', { name: rowName }).click();
   await page.getByRole('searchbox').fill(placeName);
   await page.getByRole('button', { name: placeName }).first().click();
+  await expect(page.getByRole('searchbox')).toBeHidden();
 }
 
 /** Plans a new trip through `placeNames` in order. Starts on Trips and ends in Trip Editor. */

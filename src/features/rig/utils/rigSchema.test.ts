@@ -11,7 +11,9 @@ describe.each([
   ['weightLb', 'metric', ['908', '36,287'], ['907', '36,288'], 'Enter a weight from 908 to 36,287 kg.'],
 ] as const)('%s in %s units', (name, units, validTexts, invalidTexts, expectedMessage) => {
   const getErrorMessage = (text: string) =>
-    rigSchema.shape[name].safeParse({ ...EMPTY_MEASUREMENT, units, text }).error?.issues[0].message;
+    rigSchema.shape[name]
+      .safeParse({ ...EMPTY_MEASUREMENT, units, text })
+      .error?.issues[0].message.replace('\u00a0', ' ');
 
   test.each(validTexts)('accepts "%s"', (text) => {
     expect(getErrorMessage(text)).toBeUndefined();
