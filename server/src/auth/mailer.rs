@@ -72,6 +72,7 @@ impl Mailer {
 fn redact_reply_text(error: smtp::Error) -> anyhow::Error {
     match error.status() {
         Some(reply_code) => anyhow!("SMTP relay refused the message: reply_code={reply_code}"),
+        None if error.is_response() => anyhow!("SMTP relay sent a malformed reply"),
         None => error.into(),
     }
 }

@@ -2,10 +2,12 @@
 
 use std::time::Duration;
 
+use anyhow::Context;
 use serde::{Deserialize, Serialize};
-use sqlx::postgres::PgListener;
+use sqlx::postgres::{PgListener, PgNotification};
 use sqlx::types::Json;
-use sqlx::{PgExecutor, PgPool};
+use sqlx::{Executor, PgExecutor, PgPool};
+use tokio::time::timeout;
 use uuid::Uuid;
 
 use super::{BusMessage, ServerEvent};
@@ -13,6 +15,8 @@ use crate::state::AppState;
 
 const CHANNEL_NAME: &str = "pullthru_events";
 const RECONNECT_DELAY: Duration = Duration::from_secs(1);
+const PING_INTERVAL: Duration = Duration::from_secs(10);
+const PING_TIMEOUT: Duration = Duration::from_secs(10);
 
 #[derive(Serialize, Deserialize)]
 struct Payload {
@@ -66,20 +70,35 @@ pub async fn start_listener(state: &AppState) -> sqlx::Result<()> {
 
 async fn forward_notifications(mut listener: PgListener, state: AppState) {
     loop {
-        while let Ok(Some(notification)) = listener.try_recv().await {
-            match serde_json::from_str::<Payload>(notification.payload()) {
+        match receive_notification(&mut listener).await {
+            Ok(notification) => match serde_json::from_str::<Payload>(notification.payload()) {
                 Ok(payload) => state
                     .events
                     .send_to_account(payload.account_id, payload.message),
                 Err(error) => tracing::warn!(%error, "ignoring an unknown notification payload"),
+            },
+            Err(error) => {
+                tracing::warn!("event listener lost its database connection: {error:#}");
+                listener = reconnect_listener(&state.pool).await;
+                // Notifications sent while disconnected are lost.
+                state
+                    .events
+                    .send_to_all_accounts(BusMessage::Event(ServerEvent::Resync));
             }
         }
-        tracing::warn!("event listener lost its database connection");
-        listener = reconnect_listener(&state.pool).await;
-        // Notifications sent while disconnected are lost.
-        state
-            .events
-            .send_to_all_accounts(BusMessage::Event(ServerEvent::Resync));
+    }
+}
+
+/// Pings an idle connection. SQLx sets no TCP keepalive, so a listener would otherwise wait forever
+/// on a connection that a failover or a firewall has dropped without a reset.
+async fn receive_notification(listener: &mut PgListener) -> anyhow::Result<PgNotification> {
+    loop {
+        if let Ok(result) = timeout(PING_INTERVAL, listener.try_recv()).await {
+            return result?.context("connection closed");
+        }
+        timeout(PING_TIMEOUT, listener.execute("select 1"))
+            .await
+            .with_context(|| format!("ping timed out: timeout={PING_TIMEOUT:?}"))??;
     }
 }
 

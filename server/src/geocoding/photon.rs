@@ -10,6 +10,7 @@ use super::results::{GeocodeKind, GeocodeResult};
 use super::states::abbreviate_state;
 use crate::geometry::Coordinate;
 use crate::http::join_url_path;
+use crate::http::validation::{check_latitude, check_longitude};
 use crate::places::{OsmType, PlaceId};
 use crate::state::AppState;
 
@@ -71,10 +72,12 @@ pub async fn fetch_features(
 }
 
 impl Feature {
-    /// Returns `None` for a feature with neither a name nor a street.
+    /// Returns `None` for a feature with neither a name nor a street, or with an invalid position.
     pub fn to_result(&self) -> Option<GeocodeResult> {
         let (kind, name, description) = self.properties.build_labels()?;
         let [lon, lat] = self.geometry.coordinates;
+        check_latitude(&lat, &()).ok()?;
+        check_longitude(&lon, &()).ok()?;
         Some(GeocodeResult {
             name,
             description: Some(description).filter(|text| !text.is_empty()),
