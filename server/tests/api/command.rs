@@ -1,34 +1,11 @@
 //! Tests of the `pullthru-server` process.
 
-use std::process::Stdio;
-
 use serde_json::{Value, json};
-use tokio::io::{AsyncBufReadExt, AsyncReadExt, BufReader};
-use tokio::process::{Child, ChildStderr, Command};
+use tokio::process::Command;
 
-use crate::support::{TestApp, wait_for};
+use crate::support::{ServerProcess, TestApp, build_serve_command, wait_for};
 
 const PASSWORD: &str = "confidential";
-
-fn build_serve_command(app: &TestApp) -> Command {
-    let mut command = Command::new(env!("CARGO_BIN_EXE_pullthru-server"));
-    command
-        .arg("serve")
-        .current_dir(std::env::temp_dir())
-        .env("DATABASE_URL", app.database_url())
-        .env("ROUTER_URL", app.router.uri())
-        .env("GEOCODER_URL", app.geocoder.uri())
-        .env("WEATHER_URL", app.weather.uri())
-        .env("OVERPASS_URL", app.overpass.uri())
-        .env("SMTP_URL", &app.smtp.url)
-        .env("MAIL_FROM", "Pullthru <codes@pullthru.test>")
-        .env("AUTH_SECRET", &app.state.config.auth_secret)
-        .env("BIND_ADDRESS", "127.0.0.1:0")
-        .env("RUST_LOG", "pullthru_server=debug,tower_http=debug")
-        .stderr(Stdio::piped())
-        .kill_on_drop(true);
-    command
-}
 
 async fn read_failure_output(command: &mut Command) -> String {
     let output = wait_for("the process exits", command.output())
@@ -36,53 +13,6 @@ async fn read_failure_output(command: &mut Command) -> String {
         .unwrap();
     assert_eq!(output.status.code(), Some(1));
     String::from_utf8(output.stderr).unwrap()
-}
-
-struct ServerProcess {
-    child: Child,
-    log: BufReader<ChildStderr>,
-    base_url: String,
-}
-
-impl ServerProcess {
-    async fn start(app: &TestApp) -> Self {
-        let mut child = build_serve_command(app).spawn().unwrap();
-        let mut lines = BufReader::new(child.stderr.take().unwrap()).lines();
-        loop {
-            let line = wait_for("a log line", lines.next_line()).await.unwrap();
-            if let Some((_, address)) = line
-                .expect("the server exited")
-                .split_once("listening address=")
-            {
-                return Self {
-                    child,
-                    log: lines.into_inner(),
-                    base_url: format!("http://{address}"),
-                };
-            }
-        }
-    }
-
-    fn build_request(&self, method: &str, path: &str) -> reqwest::RequestBuilder {
-        let client = reqwest::Client::builder().no_proxy().build().unwrap();
-        client.request(method.parse().unwrap(), format!("{}{path}", self.base_url))
-    }
-
-    /// Sends SIGTERM, expects exit code 0, and returns the log since start-up.
-    async fn terminate(mut self) -> String {
-        let script = format!("kill -TERM {}", self.child.id().unwrap());
-        Command::new("sh")
-            .args(["-c", &script])
-            .status()
-            .await
-            .unwrap();
-        let mut log = String::new();
-        wait_for("the process exits", self.log.read_to_string(&mut log))
-            .await
-            .unwrap();
-        assert!(self.child.wait().await.unwrap().success(), "{log}");
-        log
-    }
 }
 
 #[tokio::test]
@@ -163,15 +93,20 @@ async fn log_has_no_token_code_address_or_search() {
         .json(&credentials);
     let session: Value = sign_in.send().await.unwrap().json().await.unwrap();
     let token = session["token"].as_str().unwrap();
-    app.smtp
-        .reject_next_recipient("550 <pat@example.com> is unknown");
+    for reply in [
+        "550 <pat@example.com> is unknown",
+        "451 <pat@example.com> is busy",
+        "<pat@example.com> in a reply without a code",
+    ] {
+        app.smtp.reject_next_recipient(reply);
+    }
 
-    process
-        .build_request("POST", "/auth/code")
-        .json(&credentials)
-        .send()
-        .await
-        .unwrap();
+    // The second request uses two of the replies, since it retries.
+    for expected_status in [503, 503, 204] {
+        let request = process.build_request("POST", "/auth/code");
+        let response = request.json(&credentials).send().await.unwrap();
+        assert_eq!(response.status(), expected_status);
+    }
     process
         .build_request("GET", "/geocode?q=Homestead")
         .bearer_auth(token)
@@ -187,6 +122,7 @@ async fn log_has_no_token_code_address_or_search() {
     for secret in [
         token,
         credentials["code"].as_str().unwrap(),
+        &app.smtp.read_last_code(),
         email,
         "Homestead",
     ] {

@@ -159,6 +159,7 @@ async fn any_geocoder_failure_is_search_unavailable() {
         ResponseTemplate::new(400).set_body_json(json!({"message": "internal failure"})),
         ResponseTemplate::new(502),
         ResponseTemplate::new(200).set_body_string("<html>"),
+        ResponseTemplate::new(200).set_body_json(json!({"features": 7})),
         ResponseTemplate::new(200).set_delay(std::time::Duration::from_hours(1)),
     ] {
         let app = start_app(upstream_response).await;
@@ -167,4 +168,11 @@ async fn any_geocoder_failure_is_search_unavailable() {
 
         assert_error(&response, 503, "search_unavailable");
     }
+}
+
+#[tokio::test]
+async fn feature_with_an_invalid_position_is_omitted() {
+    let app = start_app_with_features(&[build_feature("city", "Ely", 999.0, json!({}))]).await;
+
+    assert!(search_locations(&app, "q=ely").await.is_empty());
 }

@@ -4,7 +4,10 @@ use pullthru_server::events::{ServerEvent, publish_event};
 use serde_json::json;
 use uuid::Uuid;
 
-use crate::support::{TestApp, TestClient, build_rig_profile, build_trip, receive_event};
+use crate::support::{
+    DatabaseFixture, TestApp, TestClient, assert_error, build_rig_profile, build_trip,
+    list_operations, receive_event,
+};
 
 /// Returns the owner of a rig and a trip, and a client of another account.
 async fn create_two_accounts(app: &TestApp) -> (TestClient, TestClient) {
@@ -87,4 +90,34 @@ async fn socket_gets_no_event_of_another_account() {
         receive_event(&mut other_socket).await,
         json!({"kind": "resync"})
     );
+}
+
+/// Returns a request path for each operation that has a `routeId` parameter.
+fn list_route_paths(route_id: Uuid) -> Vec<String> {
+    list_operations()
+        .into_iter()
+        .filter(|(_, _, operation)| {
+            let mut parameters = operation["parameters"].as_array().into_iter().flatten();
+            parameters.any(|parameter| parameter["name"] == "routeId")
+        })
+        .map(|(_, path, _)| {
+            let path = path.replace("{routeId}", &route_id.to_string());
+            format!("{path}?routeId={route_id}&category=fuel&placeIds=node-1")
+        })
+        .collect()
+}
+
+#[tokio::test]
+async fn route_of_another_account_is_a_404_even_if_a_trip_names_it() {
+    let fixture = DatabaseFixture::restore().await;
+    let other_client = fixture.app.create_guest_client().await;
+    let trip = build_trip(json!({"routeId": fixture.route_id}));
+    other_client.put_json("/trips", &trip).await;
+    let paths = list_route_paths(fixture.route_id);
+    assert!(!paths.is_empty());
+
+    for path in paths {
+        assert_ne!(fixture.owner.get(&path).await.status_code(), 404, "{path}");
+        assert_error(&other_client.get(&path).await, 404, "route_not_found");
+    }
 }

@@ -4,6 +4,7 @@
 mod auth;
 mod command;
 mod events;
+mod faults;
 mod geocoding;
 mod http;
 mod isolation;
@@ -15,4 +16,5 @@ mod routing;
 mod stops;
 mod support;
 mod sync;
+mod upgrade;
 mod weather;

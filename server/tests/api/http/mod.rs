@@ -1,4 +1,5 @@
 mod input;
+mod limits;
 mod openapi;
 
 use std::num::NonZeroU32;

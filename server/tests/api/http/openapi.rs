@@ -1,19 +1,8 @@
 use pullthru_server::http::build_openapi;
 use regex::Regex;
-use serde_json::{Value, json};
+use serde_json::json;
 
-use crate::support::{TestApp, assert_error};
-
-/// Returns the method, path and description of each operation.
-fn list_operations() -> Vec<(String, String, Value)> {
-    let mut operations = Vec::new();
-    for (path, item) in json!(build_openapi())["paths"].as_object().unwrap() {
-        for (method, operation) in item.as_object().unwrap() {
-            operations.push((method.to_uppercase(), path.clone(), operation.clone()));
-        }
-    }
-    operations
-}
+use crate::support::{TestApp, assert_error, list_operations};
 
 #[tokio::test]
 async fn every_endpoint_but_health_and_sign_in_needs_a_token() {

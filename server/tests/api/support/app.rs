@@ -41,7 +41,12 @@ impl TestApp {
 
     /// Starts a second server, with empty caches, on the same database and mocks.
     pub async fn start_replica(&self) -> Self {
-        let (state, server) = start_server(self.state.config.clone(), &self.database).await;
+        self.start_replica_at(self.database_url()).await
+    }
+
+    /// Like `start_replica`, with `database_url` as the address of the same database.
+    pub async fn start_replica_at(&self, database_url: &str) -> Self {
+        let (state, server) = start_server(self.state.config.clone(), database_url).await;
         Self {
             state,
             server,
@@ -120,6 +125,7 @@ impl Drop for TestApp {
 pub struct TestAppBuilder {
     has_workers: bool,
     has_overpass: bool,
+    database_dump: Option<&'static str>,
     config_overrides: Vec<ConfigOverride>,
 }
 
@@ -134,6 +140,12 @@ impl TestAppBuilder {
         self
     }
 
+    /// Restores `dump` before the server applies its migrations.
+    pub fn with_database_dump(mut self, dump: &'static str) -> Self {
+        self.database_dump = Some(dump);
+        self
+    }
+
     pub fn with_config(mut self, override_config: impl FnOnce(&mut Config) + 'static) -> Self {
         self.config_overrides.push(Box::new(override_config));
         self
@@ -142,6 +154,9 @@ impl TestAppBuilder {
     pub async fn start(self) -> TestApp {
         initialize_logging();
         let database = Arc::new(TestDatabase::create().await);
+        if let Some(dump) = self.database_dump {
+            database.restore_dump(dump).await;
+        }
         let router = Arc::new(MockServer::builder().start().await);
         let overpass = Arc::new(MockServer::builder().start().await);
         let geocoder = Arc::new(MockServer::builder().start().await);
@@ -165,7 +180,7 @@ impl TestAppBuilder {
         for override_config in self.config_overrides {
             override_config(&mut config);
         }
-        let (state, server) = start_server(config, &database).await;
+        let (state, server) = start_server(config, &database.url).await;
         let app = TestApp {
             state,
             server,
@@ -193,8 +208,8 @@ fn initialize_logging() {
         .ok();
 }
 
-async fn start_server(config: Config, database: &TestDatabase) -> (AppState, Arc<TestServer>) {
-    let pool = database::connect_pool(&database.url).await.unwrap();
+async fn start_server(config: Config, database_url: &str) -> (AppState, Arc<TestServer>) {
+    let pool = database::connect_pool(database_url).await.unwrap();
     database::apply_migrations(&pool).await.unwrap();
     let listener = TcpListener::bind(config.bind_address).unwrap();
     let state = Arc::new(AppContext::new(config, pool).unwrap());

@@ -23,6 +23,12 @@ impl TestDatabase {
         }
     }
 
+    pub async fn restore_dump(&self, dump: &'static str) {
+        let mut connection = PgConnection::connect(&self.url).await.unwrap();
+        sqlx::raw_sql(dump).execute(&mut connection).await.unwrap();
+        connection.close().await.unwrap();
+    }
+
     /// Ends every connection to this database and refuses new ones.
     pub async fn start_outage(&self) {
         let name = &self.name;

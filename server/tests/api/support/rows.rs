@@ -5,7 +5,7 @@ use pullthru_server::places::{parse_place, replace_imported_places};
 use sqlx::AssertSqlSafe;
 use uuid::Uuid;
 
-use super::{TestApp, TestClient};
+use super::{TestApp, TestClient, wait_until};
 
 impl TestApp {
     pub async fn execute_sql(&self, statements: &str) {
@@ -21,6 +21,32 @@ impl TestApp {
             .fetch_one(&self.state.pool)
             .await
             .unwrap()
+    }
+
+    /// Searches every column of every table, `bytea` columns and the job queue included.
+    pub async fn list_tables_containing(&self, text: &str) -> Vec<String> {
+        let tables: Vec<String> =
+            sqlx::query_scalar("select relid::regclass::text from pg_stat_user_tables")
+                .fetch_all(&self.state.pool)
+                .await
+                .unwrap();
+        let condition = format!("record::text ~ '{text}|{}'", hex::encode(text));
+        let mut matching_tables = Vec::new();
+        for table in tables {
+            let source = format!("{table} as record where {condition}");
+            if self.count_rows(&source).await > 0 {
+                matching_tables.push(table);
+            }
+        }
+        matching_tables
+    }
+
+    /// Waits until `source`, as in `count_rows`, has a row.
+    pub async fn wait_for_row(&self, source: &str) {
+        wait_until(&format!("a row in {source}"), async || {
+            (self.count_rows(source).await > 0).then_some(())
+        })
+        .await;
     }
 
     /// Inserts a route that has an owner and an age, but no content.

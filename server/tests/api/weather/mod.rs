@@ -118,11 +118,19 @@ async fn last_snapshot_is_returned_when_the_source_fails() {
 #[tokio::test]
 async fn source_failure_without_a_snapshot_is_a_503() {
     let (app, client) = start_app().await;
-    build_override(FORECAST, ResponseTemplate::new(500))
-        .mount(&app.weather)
-        .await;
+    let empty_forecast = json!({"properties": {"updateTime": chrono::Utc::now(), "periods": []}});
 
-    assert_error(&client.get(WEATHER_PATH).await, 503, "weather_unavailable");
+    for upstream_response in [
+        ResponseTemplate::new(500),
+        ResponseTemplate::new(200).set_body_json(json!({"properties": 7})),
+        ResponseTemplate::new(200).set_body_json(empty_forecast),
+    ] {
+        let _mock = build_override(FORECAST, upstream_response)
+            .mount_as_scoped(&app.weather)
+            .await;
+
+        assert_error(&client.get(WEATHER_PATH).await, 503, "weather_unavailable");
+    }
 }
 
 #[tokio::test]
