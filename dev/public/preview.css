@@ -105,3 +105,10 @@ input:not([type='checkbox']) {
 div:has(+ input[role='switch']) {
   background-color: white !important;
 }
+
+/* A covered screen keeps its layout, as on a phone. With the navigator's `display: none`,
+   FlashList measures its rows as empty and loses the scroll position. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
