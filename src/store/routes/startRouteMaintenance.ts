@@ -1,16 +1,7 @@
 import { getIsOffline, selectIsOffline, useConnectionStore } from '../../shared/api/connection';
-import type { Trip } from '../../shared/api/types';
 import type { Unsubscribe } from '../../shared/services/device';
-import { useTripStore } from '../trips/tripStore';
+import { listRouteIds, listTrips, useTripStore } from '../trips/tripStore';
 import { downloadRoute, listStoredRouteIds, removeStoredRoutes } from './routeStore';
-
-function listRouteIds(trips: Trip[]): string[] {
-  return trips.flatMap(({ routeId }) => routeId ?? []);
-}
-
-function listTrips(): Trip[] {
-  return [...useTripStore.getState().tripsById.values()];
-}
 
 function getUsedRouteIds(): Set<string> {
   return new Set(listRouteIds(listTrips()));

@@ -31,6 +31,19 @@ export function requireTrip(tripId: string): Trip {
   return trip;
 }
 
+export function listTrips(): Trip[] {
+  return [...useTripStore.getState().tripsById.values()];
+}
+
+export function listRouteIds(trips: Trip[]): string[] {
+  return trips.flatMap(({ routeId }) => routeId ?? []);
+}
+
+/** Sorts the most recently edited trip first. */
+export function compareByLastEdit(first: Trip, second: Trip): number {
+  return Date.parse(second.updatedAt) - Date.parse(first.updatedAt);
+}
+
 export function saveTrip(trip: Trip): void {
   void writeRecord(`${KEY_PREFIX}${trip.id}`, trip);
   useTripStore.setState(({ tripsById }) => ({ tripsById: new Map(tripsById).set(trip.id, trip) }));

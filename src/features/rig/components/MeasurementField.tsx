@@ -77,5 +77,5 @@ export function MeasurementField({ name, control, focusedName, onFocusChange }: 
 
 const styles = StyleSheet.create({
   // The negative margins offset the inputs' padding, which extends their touch targets over the label.
-  inputs: { flexDirection: 'row', gap: spacing.xs, marginTop: -spacing.lg, marginBottom: -spacing.sm },
+  inputs: { flexDirection: 'row', gap: spacing.sm, marginTop: -spacing.lg, marginBottom: -spacing.sm },
 });

@@ -12,7 +12,7 @@ import { spacing } from '../../../shared/theme';
 import { getTripTitle } from '../../../shared/trip/tripTitle';
 import { useRig } from '../../../store/rig/rigStore';
 import { createTrip, isBlankTrip } from '../../../store/trips/tripActions';
-import { deleteTrip, useTripStore } from '../../../store/trips/tripStore';
+import { compareByLastEdit, deleteTrip, useTripStore } from '../../../store/trips/tripStore';
 import { AdBanner } from '../../billing/components/AdBanner';
 import { RigIllustration } from '../../rig/components/RigShapes';
 import { RigCard } from '../components/RigCard';
@@ -23,10 +23,7 @@ import { runWithErrorToast } from '../utils/runWithErrorToast';
 function useTripsByLastEdit(): Trip[] {
   const tripsById = useTripStore((state) => state.tripsById);
   return useMemo(
-    () =>
-      [...tripsById.values()]
-        .filter((trip) => !isBlankTrip(trip))
-        .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt)),
+    () => [...tripsById.values()].filter((trip) => !isBlankTrip(trip)).sort(compareByLastEdit),
     [tripsById],
   );
 }
