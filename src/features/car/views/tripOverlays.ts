@@ -4,7 +4,7 @@ import type { CarOverlay } from '../../../shared/services/car';
 import type { LocationService } from '../../../shared/services/device';
 import { getTripTitle } from '../../../shared/trip/tripTitle';
 import { getRig } from '../../../store/rig/rigStore';
-import { getTrip, useTripStore } from '../../../store/trips/tripStore';
+import { getTrip, listTrips } from '../../../store/trips/tripStore';
 import { acceptDisclaimer } from '../../navigation/guidance/beginGuidance';
 import { formatTravelEstimate } from '../../navigation/utils/describeGuidance';
 import { describePlannedRig, describeStalePlan } from '../../navigation/utils/describePreview';
@@ -30,7 +30,7 @@ function describeTrip(trip: Trip, units: UnitSystem): string {
 }
 
 export function buildTripList(units: UnitSystem): CarOverlay {
-  const rows = [...useTripStore.getState().tripsById.values()]
+  const rows = listTrips()
     .filter(({ status }) => status === 'planned' || status === 'active')
     .sort(compareTrips)
     .slice(0, MAX_ROW_COUNT)

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
@@ -8,6 +8,7 @@ import { useServices } from '../../../shared/services';
 import { spacing } from '../../../shared/theme';
 import { useUnits } from '../../../store/rig/rigStore';
 import { trackPosition, usePositionStore } from '../guidance/positionStore';
+import { useFollowingMap } from '../hooks/useFollowingMap';
 import { useMapTheme } from '../hooks/useMapTheme';
 import { selectHeadingDeg } from '../utils/heading';
 import { formatHeading, formatSpeed } from '../utils/motionText';
@@ -25,23 +26,10 @@ export function FreeDriveView(): ReactElement {
   const fix = usePositionStore((state) => state.fix);
   const headingDeg = usePositionStore((state) => selectHeadingDeg(state.heading));
   const theme = useMapTheme(fix);
-  const [isFollowing, setIsFollowing] = useState(true);
-  const [panelHeight, setPanelHeight] = useState(0);
+  const { followProps, recenterMap, measurePanel } = useFollowingMap(theme);
   const heading = headingDeg === null ? null : formatHeading(headingDeg);
   return (
-    <DrivingFrame
-      theme={theme}
-      shouldStayAwake
-      map={
-        <VehicleMap
-          position={fix}
-          theme={theme}
-          insets={{ top: 0, right: 0, bottom: panelHeight, left: 0 }}
-          isFollowing={isFollowing}
-          onPanStart={() => setIsFollowing(false)}
-        />
-      }
-    >
+    <DrivingFrame theme={theme} shouldStayAwake map={<VehicleMap position={fix} {...followProps} />}>
       <View style={[styles.row, styles.toolbar]}>
         <BackButton kind="close" fill="overlay" />
         {heading !== null && (
@@ -54,9 +42,9 @@ export function FreeDriveView(): ReactElement {
         )}
       </View>
       <View style={styles.recenter}>
-        <RecenterButton isFollowing={isFollowing} onPress={() => setIsFollowing(true)} />
+        <RecenterButton isFollowing={followProps.isFollowing} onPress={recenterMap} />
       </View>
-      <BottomPanel style={styles.panel} onLayout={(event) => setPanelHeight(event.nativeEvent.layout.height)}>
+      <BottomPanel style={styles.panel} onLayout={measurePanel}>
         <View style={styles.row}>
           <AppText role="heading" variant="title">
             {t('navigation.freeDrive.title')}

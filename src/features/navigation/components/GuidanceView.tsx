@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../../shared/theme';
 import { endTrip } from '../guidance/guidanceActions';
 import type { GuidanceSession } from '../guidance/guidanceStore';
+import { useFollowingMap } from '../hooks/useFollowingMap';
 import { useMapTheme } from '../hooks/useMapTheme';
 import { getDeparture, isAtDestination } from '../machine/progress';
 import { listStopsAhead } from '../utils/stopsAhead';
@@ -19,9 +20,8 @@ import { TurnCard } from './TurnCard';
 export function GuidanceView({ session }: { session: GuidanceSession }): ReactElement {
   const state = session.navigation;
   const theme = useMapTheme(state.fix ?? getDeparture(state.plan.route, state.legIndex));
-  const [isFollowing, setIsFollowing] = useState(true);
+  const { followProps, recenterMap, measurePanel } = useFollowingMap(theme);
   const [isEndVisible, setIsEndVisible] = useState(false);
-  const [panelHeight, setPanelHeight] = useState(0);
 
   const requestEnd = (): void => (isAtDestination(state) ? endTrip() : setIsEndVisible(true));
   usePreventRemove(true, requestEnd);
@@ -30,15 +30,7 @@ export function GuidanceView({ session }: { session: GuidanceSession }): ReactEl
     <DrivingFrame
       theme={theme}
       shouldStayAwake={state.phase === 'navigating'}
-      map={
-        <GuidanceMap
-          session={session}
-          theme={theme}
-          insets={{ top: 0, right: 0, bottom: panelHeight, left: 0 }}
-          isFollowing={isFollowing}
-          onPanStart={() => setIsFollowing(false)}
-        />
-      }
+      map={<GuidanceMap session={session} {...followProps} />}
     >
       {state.phase === 'navigating' && (
         <>
@@ -48,12 +40,12 @@ export function GuidanceView({ session }: { session: GuidanceSession }): ReactEl
           <GuidanceControls
             state={state}
             stopsAhead={listStopsAhead(session)}
-            isFollowing={isFollowing}
-            onRecenter={() => setIsFollowing(true)}
+            isFollowing={followProps.isFollowing}
+            onRecenter={recenterMap}
           />
         </>
       )}
-      <BottomPanel style={styles.panel} onLayout={(event) => setPanelHeight(event.nativeEvent.layout.height)}>
+      <BottomPanel style={styles.panel} onLayout={measurePanel}>
         {state.phase === 'navigating' ? (
           <GuidanceHud tripId={session.tripId} state={state} onEnd={requestEnd} />
         ) : (

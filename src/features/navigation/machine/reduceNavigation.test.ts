@@ -3,7 +3,7 @@ import { moveCoordinate } from '../../../shared/geometry/distance';
 import type { PositionFix } from '../../../shared/services/device';
 import { listLegFixes, SimulatedDrive } from '../testing/driveSimulation';
 import { HIGHWAY_SPEED_MPS } from '../testing/planBuilder';
-import { LOOP_PLAN, THREE_STOP_PLAN } from '../testing/plans';
+import { LOOP_PLAN, LOW_CLEARANCE_ROUTE, THREE_STOP_PLAN } from '../testing/plans';
 
 const FIRST_LEG_FIXES = listLegFixes(THREE_STOP_PLAN.route);
 const HIGHWAY_FIX = FIRST_LEG_FIXES[150];
@@ -125,15 +125,7 @@ test.each(['avoidedRoad', 'rigChanged'] as const)(
 );
 
 test('a low clearance is announced once, at least half a mile ahead', () => {
-  const warning = {
-    ...HIGHWAY_FIX,
-    kind: 'low_clearance',
-    heightIn: 156,
-    routeMile: 3,
-    legIndex: 0,
-    roadName: null,
-  } as const;
-  const drive = new SimulatedDrive({ ...THREE_STOP_PLAN, route: { ...THREE_STOP_PLAN.route, warnings: [warning] } });
+  const drive = new SimulatedDrive({ ...THREE_STOP_PLAN, route: LOW_CLEARANCE_ROUTE });
 
   drive.driveRemainingLegs();
 

@@ -1,20 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { getTrip } from '../../../store/trips/tripStore';
 import { buildRig, KINGMAN } from '../../../testing/builders';
-import { THREE_STOP_PLAN } from '../testing/plans';
+import { LOW_CLEARANCE_ROUTE } from '../testing/plans';
 import { pressButton, renderPreview, TRIP_ID } from '../testing/renderTrip';
 
 test('the preview shows the totals, the next stop and the warnings', async () => {
-  const warning = {
-    ...KINGMAN,
-    kind: 'low_clearance',
-    heightIn: 156,
-    routeMile: 3,
-    legIndex: 0,
-    roadName: null,
-  } as const;
-
-  await renderPreview({ routes: [{ ...THREE_STOP_PLAN.route, warnings: [warning] }] });
+  await renderPreview({ routes: [LOW_CLEARANCE_ROUTE] });
 
   expect(await screen.findByLabelText('Distance: 9.9 mi')).toBeOnTheScreen();
   expect(screen.getByText('Camp 1')).toBeOnTheScreen();

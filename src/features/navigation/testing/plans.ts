@@ -1,3 +1,5 @@
+import type { Route } from '../../../shared/api/types';
+import { KINGMAN } from '../../../testing/builders';
 import { buildPlan, HIGHWAY_SPEED_MPS } from './planBuilder';
 
 export const THREE_STOP_PLAN = buildPlan([
@@ -12,6 +14,11 @@ export const THREE_STOP_PLAN = buildPlan([
   { kind: 'left', roadName: 'Pine Road', distanceM: 1200 },
   { kind: 'arrive' },
 ]);
+
+export const LOW_CLEARANCE_ROUTE: Route = {
+  ...THREE_STOP_PLAN.route,
+  warnings: [{ ...KINGMAN, kind: 'low_clearance', heightIn: 156, routeMile: 3, legIndex: 0, roadName: null }],
+};
 
 /** Two 270° loops, 150 m apart, that cross the highway and reverse the direction of travel. */
 export const CLOVERLEAF_PLAN = buildPlan([
