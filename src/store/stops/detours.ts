@@ -70,20 +70,16 @@ function flushQueue(): void {
   });
 }
 
-function requireDetour(detour: Detour | null | undefined, stop: Stop): Detour {
-  if (!detour) {
-    throw new Error(`No detour received: placeId=${stop.place.id}, routeMile=${stop.routeMile}`);
-  }
-  return detour;
-}
-
 async function enqueueRequest(routeId: string, stop: Stop, signal: AbortSignal): Promise<Detour> {
   const detour = await new Promise<Detour | null>((resolve) => {
     queuedRequests.push({ routeId, stop, signal, resolve });
     clearTimeout(flushTimer);
     flushTimer = setTimeout(flushQueue, BATCH_DEBOUNCE_MS);
   });
-  return requireDetour(detour, stop);
+  if (detour === null) {
+    throw new Error(`No detour received: placeId=${stop.place.id}, routeMile=${stop.routeMile}`);
+  }
+  return detour;
 }
 
 /** The detour of a mounted row. A null `routeId` sends no request. */
@@ -95,15 +91,12 @@ export function useDetour(routeId: string | null, stop: Stop): UseQueryResult<De
   });
 }
 
-/** The detour with its `geometry`. The row's cached detour is returned until that arrives. */
-export function useDetourWithGeometry(routeId: string | null, stop: Stop): UseQueryResult<Detour> {
-  return useQuery({
+/** The detour's encoded polyline, which rows do not request. A null `routeId` sends no request. */
+export function useDetourGeometry(routeId: string | null, stop: Stop): string | null | undefined {
+  const { data: detours } = useQuery({
     queryKey: [...buildQueryKey(routeId, stop), 'geometry'],
-    queryFn:
-      routeId === null
-        ? skipToken
-        : async () => requireDetour((await downloadDetours(routeId, [stop], true)).at(0), stop),
-    placeholderData: () => queryClient.getQueryData<Detour>(buildQueryKey(routeId, stop)),
+    queryFn: routeId === null ? skipToken : () => downloadDetours(routeId, [stop], true),
     staleTime: Infinity,
   });
+  return detours?.at(0)?.geometry;
 }

@@ -1,17 +1,16 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { OfflineError } from '../../../shared/api/ApiError';
 import type { PlaceSummary, Rig, StopCategory } from '../../../shared/api/types';
 import { AppText } from '../../../shared/components/AppText';
-import { BackButton } from '../../../shared/components/BackButton';
 import { Banner } from '../../../shared/components/Banner';
 import { ErrorCard } from '../../../shared/components/ErrorCard';
 import { OfflineStrip } from '../../../shared/components/OfflineStrip';
 import { ScreenFooter } from '../../../shared/components/ScreenFooter';
 import { ShimmerRows } from '../../../shared/components/Shimmer';
-import { MapToolbar } from '../../../shared/map/MapToolbar';
+import { useMapToolbarBottom } from '../../../shared/map/MapToolbar';
 import { colors, spacing } from '../../../shared/theme';
 import { usePlaceDetail } from '../api/usePlaceDetail';
 import { joinFacts } from '../utils/joinFacts';
@@ -22,8 +21,11 @@ import { ContactCard } from './ContactCard';
 import { ForecastCard } from './ForecastCard';
 import { PhotoStrip } from './PhotoStrip';
 import { BadgeList } from './PlaceBadges';
+import { PlaceDetailHeader } from './PlaceDetailHeader';
 import { PlaceMap, type PlaceApproach } from './PlaceMap';
 
+/** Shares of the screen's height. A fuel stop has no forecast, which leaves more room for its access road. */
+const MAP_HEIGHT_RATIOS: Record<StopCategory, number> = { overnight: 0.26, fuel: 0.4 };
 const FIT_TONES = { fits: 'success', unknown: 'neutral', blocked: 'error' } as const;
 
 interface PlaceDetailLayoutProps {
@@ -51,14 +53,18 @@ export function PlaceDetailLayout({
   children,
 }: PlaceDetailLayoutProps): ReactElement {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
+  const toolbarBottom = useMapToolbarBottom();
+  const mapHeight = Math.round(useSafeAreaFrame().height * MAP_HEIGHT_RATIOS[category]);
+  const [isMapHidden, setIsMapHidden] = useState(false);
   const { data: detail, error, isPending, refetch } = usePlaceDetail(place.id);
   const placeBadges = category === 'fuel' ? listFuelBadges(place, rig.fuelType) : listOvernightBadges(place);
   const rating = typeof detail?.rating === 'number' && t('places.detail.rating', { count: detail.rating });
   return (
     <View style={styles.screen}>
-      <ScrollView>
-        <PlaceMap place={place} category={category} {...approach} />
+      <ScrollView
+        onScroll={({ nativeEvent }) => setIsMapHidden(nativeEvent.contentOffset.y > mapHeight - toolbarBottom)}
+      >
+        <PlaceMap height={mapHeight} place={place} category={category} {...approach} />
         <OfflineStrip />
         <View style={styles.content}>
           <View>
@@ -95,10 +101,7 @@ export function PlaceDetailLayout({
           </AppText>
         </View>
       </ScrollView>
-      <View style={[styles.statusBarScrim, { height: insets.top }]} />
-      <MapToolbar>
-        <BackButton fill="overlay" />
-      </MapToolbar>
+      <PlaceDetailHeader title={isMapHidden ? place.name : null} />
       <ScreenFooter>{footer}</ScreenFooter>
     </View>
   );
@@ -107,5 +110,4 @@ export function PlaceDetailLayout({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { gap: 12, paddingHorizontal: spacing.md, paddingVertical: 12 },
-  statusBarScrim: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.scrim },
 });

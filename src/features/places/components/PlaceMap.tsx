@@ -6,12 +6,10 @@ import { METERS_PER_MILE } from '../../../shared/format/units';
 import { getBoundsAround } from '../../../shared/geometry/bounds';
 import { decodePolyline, getRouteLine, sliceRouteLine } from '../../../shared/geometry/routeLine';
 import { AppMap, ROUTE_LINE_WIDTH } from '../../../shared/map/AppMap';
-import { MapPin } from '../../../shared/map/MapPin';
 import type { MapLine } from '../../../shared/services/map';
 import { colors } from '../../../shared/theme';
-import { getPlaceIcon } from '../utils/placeType';
+import { SelectedPin } from './SelectedPin';
 
-const MAP_HEIGHT = 220;
 const MARGIN_MI = 0.2;
 const ROUTE_EXTENT_MI = 40;
 
@@ -24,9 +22,10 @@ export interface PlaceApproach {
 interface PlaceMapProps extends Partial<PlaceApproach> {
   place: PlaceSummary;
   category: StopCategory;
+  height: number;
 }
 
-export function PlaceMap({ place, category, stop, route, detourGeometry }: PlaceMapProps): ReactElement {
+export function PlaceMap({ place, category, height, stop, route, detourGeometry }: PlaceMapProps): ReactElement {
   const insets = useSafeAreaInsets();
   const lines = useMemo(() => {
     const mapLines: MapLine[] = [];
@@ -49,9 +48,9 @@ export function PlaceMap({ place, category, stop, route, detourGeometry }: Place
     }
     return mapLines;
   }, [stop, route, detourGeometry]);
-  const pin = <MapPin isSelected color={category} icon={getPlaceIcon(place, category)} />;
+  const pin = <SelectedPin place={place} category={category} />;
   return (
-    <View style={{ height: MAP_HEIGHT }}>
+    <View style={{ height }}>
       <AppMap
         isInteractive={false}
         initialBounds={getBoundsAround(place, ((stop?.offRouteMi ?? 1) + MARGIN_MI) * METERS_PER_MILE)}

@@ -7,7 +7,7 @@ import { formatNumber } from '../../../shared/format/number';
 import { convertMiles, formatDistance } from '../../../shared/format/travel';
 import { isRouteStale } from '../../../shared/trip/tripStatus';
 import { useStoredRoute } from '../../../store/routes/routeStore';
-import { useDetourWithGeometry } from '../../../store/stops/detours';
+import { useDetour, useDetourGeometry } from '../../../store/stops/detours';
 import { useStopList } from '../../../store/stops/stopLists';
 import { formatDetour, formatExit, isLongDetour, isMeasured } from '../utils/detourSummary';
 import type { PlaceBadge } from '../utils/placeBadges';
@@ -32,7 +32,8 @@ export function RouteStopDetail({ trip, rig, stop, category }: RouteStopDetailPr
   const waypoint = route && findStopWaypoint(stop, category, list?.stops ?? [], locateWaypoints(trip.waypoints, route));
   // Adding the stop makes its detour zero, so the detour stays that of the route which `stop` describes.
   const [detourRouteId] = useState(stop.fits && !waypoint ? trip.routeId : null);
-  const { data: detour } = useDetourWithGeometry(detourRouteId, stop);
+  const { data: detour, isError: hasDetourFailed } = useDetour(detourRouteId, stop);
+  const detourGeometry = useDetourGeometry(detourRouteId, stop);
 
   const fit = describePlaceFit(place, detour?.block ? detour : stop, rig);
   const offRoute = formatDistance(stop.offRouteMi, units, 1);
@@ -41,6 +42,8 @@ export function RouteStopDetail({ trip, rig, stop, category }: RouteStopDetailPr
   const routeBadges: PlaceBadge[] = exitLabel === null ? [] : [{ label: exitLabel, icon: 'arrow-top-right' }];
   if (isMeasured(detour)) {
     routeBadges.push({ label: t('places.detour.fuel', formatDetour(detour, units)), icon: 'map-marker-path' });
+  } else if (hasDetourFailed) {
+    routeBadges.push({ label: t('places.detour.unavailable'), icon: 'map-marker-path', color: 'textSecondary' });
   }
 
   return (
@@ -49,7 +52,7 @@ export function RouteStopDetail({ trip, rig, stop, category }: RouteStopDetailPr
       category={category}
       rig={rig}
       fit={fit}
-      approach={{ stop, route, detourGeometry: detour?.geometry }}
+      approach={{ stop, route, detourGeometry }}
       routeBadges={routeBadges}
       footer={
         <RouteStopActions

@@ -5,10 +5,11 @@ import type { PlaceSummary, StopCategory } from '../../../shared/api/types';
 import type { Bounds } from '../../../shared/geometry/bounds';
 import { MapPin } from '../../../shared/map/MapPin';
 import type { MapHandle, MapMarker, MapViewport } from '../../../shared/services/map';
+import { SelectedPin } from '../components/SelectedPin';
 import { getPlaceIcon } from '../utils/placeType';
 
 /** `radius` is in points, since `extent` equals the map's tile size. */
-const CLUSTER_OPTIONS = { radius: 32, extent: 256, maxZoom: 17 };
+const CLUSTER_OPTIONS = { radius: 30, extent: 256, maxZoom: 17 };
 /** The share of the viewport added on each side, so that a short pan shows pins at once. */
 const OVERSCAN_RATIO = 0.25;
 const PIN_Z_INDEX = 2;
@@ -26,9 +27,10 @@ interface PlaceMarkerOptions<Place extends PlaceSummary> {
   onPlacePress: (place: Place) => void;
 }
 
-function buildClusterIndex<Place extends PlaceSummary>(
-  places: readonly Place[],
-): Supercluster<{ place: Place }, object> {
+type ClusterIndex<Place> = Supercluster<{ place: Place }, object>;
+type Feature<Place> = Supercluster.PointFeature<{ place: Place }> | Supercluster.ClusterFeature<object>;
+
+function buildClusterIndex<Place extends PlaceSummary>(places: readonly Place[]): ClusterIndex<Place> {
   return new Supercluster<{ place: Place }, object>(CLUSTER_OPTIONS).load(
     places.map((place) => ({
       type: 'Feature',
@@ -38,13 +40,19 @@ function buildClusterIndex<Place extends PlaceSummary>(
   );
 }
 
+function listPlaces<Place>(index: ClusterIndex<Place>, { properties }: Feature<Place>): Place[] {
+  return 'place' in properties
+    ? [properties.place]
+    : index.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties.place);
+}
+
 function getOverscanBox({ west, south, east, north }: Bounds): [number, number, number, number] {
   const lonMargin = (east - west) * OVERSCAN_RATIO;
   const latMargin = (north - south) * OVERSCAN_RATIO;
   return [west - lonMargin, south - latMargin, east + lonMargin, north + latMargin];
 }
 
-/** Markers for the places in view, clustered where they collide. The selected place always has its own. */
+/** Markers for the places in view, clustered where they collide. The selected place replaces its cluster. */
 export function usePlaceMarkers<Place extends PlaceSummary>({
   places,
   category,
@@ -57,35 +65,45 @@ export function usePlaceMarkers<Place extends PlaceSummary>({
   const index = useMemo(() => buildClusterIndex(places), [places]);
 
   return useMemo(() => {
-    const buildPlaceMarker = (place: Place, isSelected: boolean): MapMarker => ({
-      id: `${category}:${place.id}:${isSelected}`,
+    const selectedPlace = places.find(({ id }) => id === selectedPlaceId);
+    const buildPlaceMarker = (place: Place): MapMarker => ({
+      id: `${category}:${place.id}`,
       coordinate: place,
-      content: <MapPin color={category} icon={getPlaceIcon(place, category)} isSelected={isSelected} />,
+      content: <MapPin color={category} icon={getPlaceIcon(place, category)} />,
       accessibilityLabel: place.name,
-      zIndex: isSelected ? SELECTED_PIN_Z_INDEX : PIN_Z_INDEX,
+      zIndex: PIN_Z_INDEX,
       onPress: () => onPlacePress(place),
     });
-
-    const features = viewport ? index.getClusters(getOverscanBox(viewport.bounds), viewport.zoom) : [];
-    const markers = features.flatMap(({ properties, geometry }): MapMarker[] => {
+    const buildMarker = ({ properties, geometry }: Feature<Place>): MapMarker => {
       if ('place' in properties) {
-        return properties.place.id === selectedPlaceId ? [] : [buildPlaceMarker(properties.place, false)];
+        return buildPlaceMarker(properties.place);
       }
       const { cluster_id: clusterId, point_count: count } = properties;
       const [lon, lat] = geometry.coordinates;
-      return [
-        {
-          id: `${category}:cluster:${clusterId}:${count}`,
-          coordinate: { lat, lon },
-          content: <MapPin color={category} icon="map-marker" count={count} />,
-          accessibilityLabel: t('places.cluster', { count }),
-          zIndex: PIN_Z_INDEX,
-          onPress: () =>
-            mapRef.current?.moveCamera({ center: { lat, lon }, zoom: index.getClusterExpansionZoom(clusterId) + 0.5 }),
-        },
-      ];
-    });
-    const selectedPlace = places.find(({ id }) => id === selectedPlaceId);
-    return selectedPlace ? [...markers, buildPlaceMarker(selectedPlace, true)] : markers;
+      return {
+        id: `${category}:cluster:${clusterId}:${count}`,
+        coordinate: { lat, lon },
+        content: <MapPin color={category} icon="map-marker" count={count} />,
+        accessibilityLabel: t('places.cluster', { count }),
+        zIndex: PIN_Z_INDEX,
+        onPress: () =>
+          mapRef.current?.moveCamera({ center: { lat, lon }, zoom: index.getClusterExpansionZoom(clusterId) + 0.5 }),
+      };
+    };
+
+    const features = viewport ? index.getClusters(getOverscanBox(viewport.bounds), viewport.zoom) : [];
+    if (selectedPlace === undefined) {
+      return features.map(buildMarker);
+    }
+    const selectedFeature = features.find((feature) => listPlaces(index, feature).includes(selectedPlace));
+    const neighborCount = selectedFeature ? listPlaces(index, selectedFeature).length - 1 : 0;
+    const selectedMarker: MapMarker = {
+      ...buildPlaceMarker(selectedPlace),
+      ...(selectedFeature && { onPress: buildMarker(selectedFeature).onPress }),
+      id: `${category}:selected:${selectedPlace.id}:${neighborCount}`,
+      content: <SelectedPin place={selectedPlace} category={category} neighborCount={neighborCount} />,
+      zIndex: SELECTED_PIN_Z_INDEX,
+    };
+    return [...features.filter((feature) => feature !== selectedFeature).map(buildMarker), selectedMarker];
   }, [index, places, category, viewport, selectedPlaceId, mapRef, onPlacePress, t]);
 }

@@ -23,11 +23,12 @@ export function isLongDetour({ detourMi, detourMin }: MeasuredDetour, stop: Stop
   return detourMi > stop.offRouteMi * NORMAL_DETOUR_RATIO + excessMi || detourMin > durationMin;
 }
 
+/** Neither value is rounded down to zero. */
 export function formatDetour(
   { detourMi, detourMin }: MeasuredDetour,
   units: UnitSystem,
 ): { distance: string; duration: string } {
-  return { distance: formatDistance(detourMi, units), duration: formatDuration(Math.max(1, detourMin)) };
+  return { distance: formatDistance(Math.max(0.1, detourMi), units), duration: formatDuration(Math.max(1, detourMin)) };
 }
 
 export function formatExit(exitNumber: string | null | undefined): string | null {

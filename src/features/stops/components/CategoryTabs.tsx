@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { StopCategory } from '../../../shared/api/types';
 import { AppText } from '../../../shared/components/AppText';
 import { Icon, type IconName } from '../../../shared/components/Icon';
@@ -43,7 +44,12 @@ export function CategoryTabs({ tabs, activeCategory, onChange }: CategoryTabsPro
               {label}
             </AppText>
             {list && (
-              <AppText color="textSecondary" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+              <AppText
+                variant="name"
+                color="textSecondary"
+                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                style={styles.count}
+              >
                 {formatNumber(stops.length)}
               </AppText>
             )}
@@ -53,3 +59,5 @@ export function CategoryTabs({ tabs, activeCategory, onChange }: CategoryTabsPro
     </SegmentedControl>
   );
 }
+
+const styles = StyleSheet.create({ count: { fontWeight: '400' } });

@@ -1,11 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../shared/components/AppText';
 import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
 import { formatDistance, formatInlineRouteMile } from '../../../shared/format/travel';
-import { spacing } from '../../../shared/theme';
+import { sizes, spacing } from '../../../shared/theme';
 import { removeStop } from '../../places/api/stopEdits';
 import { BlockedPlaceRow, BlockedSummaryRow } from '../../places/components/BlockedRows';
 import { describePlaceFit } from '../../places/utils/placeFit';
@@ -27,6 +36,9 @@ interface StopListViewProps extends PlannedTrip {
   bottomInset: number;
 }
 
+/** An item instead of `ListFooterComponent`, whose height `scrollToIndex` omits from the maximum offset. */
+const FOOTER_ITEM: ListItem = { type: 'footer', key: 'footer' };
+
 const getItemKey = ({ key }: ListItem): string => key;
 const getItemType = ({ type }: ListItem): string => type;
 
@@ -40,18 +52,31 @@ export function StopListView({ trip, rig, tab, dayEnds, header, bottomInset }: S
   const [areBlockedStopsShown, setAreBlockedStopsShown] = useState(false);
   const [stopToRemove, setStopToRemove] = useState<ListedStop | null>(null);
 
-  const items = useMemo(
-    () => [
+  const items = useMemo(() => {
+    const blockedStops = allStops.filter(({ fits }) => !fits);
+    const rows = [
       ...buildRouteItems({ stops, gaps, dayEnds, distanceMi, units }),
-      ...buildBlockedItems(
-        allStops.filter(({ fits }) => !fits),
-        areBlockedStopsShown,
-      ),
-    ],
-    [stops, gaps, dayEnds, distanceMi, units, allStops, areBlockedStopsShown],
-  );
+      ...buildBlockedItems(blockedStops, areBlockedStopsShown),
+    ];
+    return rows.length === 0 ? rows : [...rows, FOOTER_ITEM];
+  }, [stops, gaps, dayEnds, distanceMi, units, allStops, areBlockedStopsShown]);
   const groupIndices = useMemo(() => items.flatMap(({ type }, index) => (type === 'group' ? index : [])), [items]);
-  const scrollProps = useScrollSelection(items, tab);
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const scrollProps = useScrollSelection(listRef, items, tab);
+
+  // The summary is the last row, so the rows that it expands to start below the screen.
+  const scrollToBlockedStops = useEffectEvent(() =>
+    listRef.current?.scrollToIndex({
+      index: items.findIndex(({ type }) => type === 'blockedSummary'),
+      viewOffset: -sizes.button,
+      animated: true,
+    }),
+  );
+  useEffect(() => {
+    if (areBlockedStopsShown) {
+      void scrollToBlockedStops();
+    }
+  }, [areBlockedStopsShown]);
 
   const openStop = useCallback(
     (stop: ListedStop) => {
@@ -69,6 +94,17 @@ export function StopListView({ trip, rig, tab, dayEnds, header, bottomInset }: S
     }
     setStopToRemove(null);
   };
+
+  const footer = (
+    <AppText
+      variant="attribution"
+      color="textMuted"
+      align="center"
+      style={{ padding: spacing.md, marginBottom: bottomInset }}
+    >
+      {t('places.credit')}
+    </AppText>
+  );
 
   const renderItem = ({ item }: { item: ListItem }): ReactElement => {
     switch (item.type) {
@@ -107,12 +143,15 @@ export function StopListView({ trip, rig, tab, dayEnds, header, bottomInset }: S
         const { message } = describePlaceFit(item.stop.place, item.stop, rig);
         return <BlockedPlaceRow place={item.stop.place} reason={message} onPress={() => openStop(item.stop)} />;
       }
+      case 'footer':
+        return footer;
     }
   };
 
   return (
     <>
       <FlashList
+        ref={listRef}
         {...scrollProps}
         data={items}
         renderItem={renderItem}
@@ -125,16 +164,7 @@ export function StopListView({ trip, rig, tab, dayEnds, header, bottomInset }: S
             {stops.length === 0 && <EmptyStops tab={tab} units={units} />}
           </>
         }
-        ListFooterComponent={
-          <AppText
-            variant="attribution"
-            color="textMuted"
-            align="center"
-            style={{ padding: spacing.md, marginBottom: bottomInset }}
-          >
-            {t('places.credit')}
-          </AppText>
-        }
+        ListEmptyComponent={footer}
       />
       {stopToRemove && (
         <ConfirmDialog

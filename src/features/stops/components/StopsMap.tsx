@@ -14,6 +14,8 @@ import type { StopTab } from '../hooks/useStopTab';
 
 /** The map follows the selection once a scroll has rested on it for this long. */
 const PAN_DEBOUNCE_MS = 150;
+/** Smaller than a cluster, so that one under it stays visible. */
+const ADDED_PIN_SIZE = 20;
 const ADDED_PIN_Z_INDEX = 3;
 
 function buildWaypointMarkers({ waypoints, stops, revealStop }: StopTab): MapMarker[] {
@@ -24,7 +26,7 @@ function buildWaypointMarkers({ waypoints, stops, revealStop }: StopTab): MapMar
     if (stop === undefined || isEndpoint(waypoint)) {
       return marker;
     }
-    const content = <MapPin color="success" icon="check-bold" />;
+    const content = <MapPin color="success" icon="check-bold" size={ADDED_PIN_SIZE} />;
     return { ...marker, id: `${marker.id}:added`, content, zIndex: ADDED_PIN_Z_INDEX, onPress: () => revealStop(stop) };
   });
 }

@@ -3,10 +3,6 @@ import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'rea
 import type { ListItem } from '../utils/listItems';
 import type { StopTab } from './useStopTab';
 
-interface ScrollSelectionProps extends Pick<FlashListProps<ListItem>, 'onLoad' | 'onScroll'> {
-  ref: RefObject<FlashListRef<ListItem> | null>;
-}
-
 function getStickyHeaderHeight(list: FlashListRef<ListItem>, items: ListItem[]): number {
   return list.getLayout(items.findIndex(({ type }) => type === 'group'))?.height ?? 0;
 }
@@ -25,10 +21,10 @@ function findTopStopItem(list: FlashListRef<ListItem>, items: ListItem[], scroll
 
 /** List props that select the top row on scroll, and scroll to a stop selected on the map or the rail. */
 export function useScrollSelection(
+  listRef: RefObject<FlashListRef<ListItem> | null>,
   items: ListItem[],
   { selection, selectedStop, selectStop, stops }: StopTab,
-): ScrollSelectionProps {
-  const listRef = useRef<FlashListRef<ListItem>>(null);
+): Pick<FlashListProps<ListItem>, 'onLoad' | 'onScroll'> {
   const programmaticScrollCount = useRef(0);
   const [isLoaded, setIsLoaded] = useState(false);
 
@@ -47,15 +43,15 @@ export function useScrollSelection(
     programmaticScrollCount.current -= 1;
   });
 
-  const canScroll = isLoaded && stops.length > 0;
+  // The key also changes without a new `selection`, when a nearer stop arrives in a list that is filling in.
+  const selectedKey = selectedStop?.key;
   useEffect(() => {
-    if (canScroll && selection.shouldScroll) {
+    if (isLoaded && selection.shouldScroll) {
       void scrollToSelection();
     }
-  }, [canScroll, selection]);
+  }, [isLoaded, selection, selectedKey]);
 
   return {
-    ref: listRef,
     onLoad: () => setIsLoaded(true),
     onScroll: ({ nativeEvent }) => {
       if (listRef.current === null || programmaticScrollCount.current > 0) {

@@ -32,11 +32,7 @@ export function useStopTab(plannedTrip: PlannedTrip, category: StopCategory, ini
   const routeStops = useRouteStops(plannedTrip, category);
   const { allStops } = routeStops;
   const [filters, setActiveFilters] = useState<StopFilter[]>([]);
-  const [selection, setSelection] = useState<Selection>({
-    key: null,
-    routeMile: initialMile,
-    shouldScroll: initialMile > 0,
-  });
+  const [selection, setSelection] = useState<Selection>({ key: null, routeMile: initialMile, shouldScroll: true });
 
   const stops = useMemo(
     () => allStops.filter((stop) => stop.fits && matchesFilters(stop, filters)),

@@ -33,6 +33,12 @@ test('an RV park is preferred to a slightly later rest area', () => {
   expect(listSuggestedMiles(buildPlan(300, [buildPark(180), restArea]))).toEqual([180]);
 });
 
+test('a named park is preferred to a slightly later unnamed one', () => {
+  const unnamedPark = buildPark(195, { place: { name: 'Unnamed campground' } });
+
+  expect(listSuggestedMiles(buildPlan(300, [buildPark(185), unnamedPark]))).toEqual([185]);
+});
+
 test('a blocked park is never suggested', () => {
   expect(listSuggestedMiles(buildPlan(300, [buildPark(150), buildPark(195, { fits: false })]))).toEqual([150]);
 });

@@ -7,6 +7,9 @@ import { planStops, type DetourChecks, type PlanInput, type PlanInterval } from 
 /** Where a day must run over, no extra night is suggested just to shorten it by this share of a day. */
 const GAP_TOLERANCE_RATIO = 0.25;
 
+/** The server's name for a campground that has none. A driver cannot look it up or book it. */
+const FALLBACK_NAME = 'Unnamed campground';
+
 // Costs are in minutes of driving.
 const TYPE_COSTS: Record<PlaceType, number> = {
   rv_park: 0,
@@ -18,6 +21,7 @@ const TYPE_COSTS: Record<PlaceType, number> = {
 };
 const NO_HOOKUPS_COST = 4;
 const NO_PHONE_COST = 4;
+const NO_NAME_COST = 15;
 /** The cost of stopping at the very start of a day. It falls to zero at the daily maximum. */
 const SHORT_DAY_COST = 80;
 /** Above 1, so that two slightly short days cost less than one very short day. */
@@ -25,7 +29,10 @@ const SHORT_DAY_EXPONENT = 1.25;
 
 function getOvernightCost({ place }: Stop): number {
   return (
-    TYPE_COSTS[getPlaceType(place)] + (hasHookups(place) ? 0 : NO_HOOKUPS_COST) + (place.phone ? 0 : NO_PHONE_COST)
+    TYPE_COSTS[getPlaceType(place)] +
+    (hasHookups(place) ? 0 : NO_HOOKUPS_COST) +
+    (place.phone ? 0 : NO_PHONE_COST) +
+    (place.name === FALLBACK_NAME ? NO_NAME_COST : 0)
   );
 }
 

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { METERS_PER_MILE } from '../../../shared/format/units';
 import { getBoundsAround } from '../../../shared/geometry/bounds';
+import { SelectedPin } from '../../places/components/SelectedPin';
 import { findButton, renderFuelStops, renderStops } from '../testing/renderStops';
 import { buildPark, buildStation, getRoadPoint } from '../testing/stopBuilders';
 
@@ -25,7 +26,16 @@ test('moving the rail selects the row and the pin', async () => {
 
   expect(await findButton('Park 120')).toBeSelected();
   const marker = device.getMapProps().markers.find(({ accessibilityLabel }) => accessibilityLabel === 'Park 120');
-  expect(marker?.content.props).toMatchObject({ isSelected: true });
+  expect(marker?.content.type).toBe(SelectedPin);
+});
+
+test('the selected pin replaces its cluster and counts the other stops in it', async () => {
+  const { device } = await renderStops({ overnight: [40, 41, 42].map((mile) => buildPark(mile)) });
+
+  await screen.findByLabelText('Map pin: Park 40');
+
+  expect(screen.queryByLabelText(/^Map pin: \d+ places/)).toBeNull();
+  expect(device.getMapProps().markers.at(-1)?.content.props).toMatchObject({ neighborCount: 2 });
 });
 
 test('a pressed row is selected after returning from Place Detail', async () => {

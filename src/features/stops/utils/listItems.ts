@@ -24,7 +24,8 @@ export type ListItem =
   | GroupItem
   | RouteItem
   | { type: 'blockedSummary'; key: string; stopCount: number; isExpanded: boolean }
-  | { type: 'blockedStop'; key: string; stop: ListedStop };
+  | { type: 'blockedStop'; key: string; stop: ListedStop }
+  | { type: 'footer'; key: string };
 
 interface ListContent {
   stops: readonly ListedStop[];

@@ -1,0 +1,28 @@
+import { buildStop } from '../../testing/builders';
+import { resetState } from '../../testing/resetState';
+import { removeRecords } from '../storage';
+import { pruneStopLists, readStopList, writeStopList } from './stopListStorage';
+
+const LONG_LIST = { isComplete: true, stops: Array.from({ length: 1200 }, (_, routeMile) => buildStop({ routeMile })) };
+
+beforeEach(() => writeStopList('route-1', 'fuel', LONG_LIST));
+afterEach(resetState);
+
+test('a list of several pages is read back in order', async () => {
+  expect(await readStopList('route-1', 'fuel')).toEqual(LONG_LIST);
+});
+
+test('a list with a missing page is not returned', async () => {
+  await removeRecords(['account/stops/route-1/fuel/1']);
+
+  expect(await readStopList('route-1', 'fuel')).toBeNull();
+});
+
+test('pruning removes only the lists of unused routes', async () => {
+  await writeStopList('route-2', 'fuel', LONG_LIST);
+
+  await pruneStopLists((routeId) => routeId === 'route-2');
+
+  expect(await readStopList('route-1', 'fuel')).toBeNull();
+  expect(await readStopList('route-2', 'fuel')).toEqual(LONG_LIST);
+});
