@@ -34,6 +34,8 @@ export async function choosePlace(page: Page, rowName: string, placeName: string
 /** Plans a new trip through `placeNames` in order. Starts on Trips and ends in Trip Editor. */
 export async function planTrip(page: Page, placeNames = ['Denver, CO', 'Moab, UT']) {
   await page.getByRole('button', { name: 'New trip' }).click();
+  // The sheet mounts below the screen. An earlier click would scroll its clipping container.
+  await expect(page.getByRole('button', { name: 'Choose a start' })).toBeInViewport();
   await choosePlace(page, 'Choose a start', placeNames[0]);
   await choosePlace(page, 'Choose a destination', placeNames[placeNames.length - 1]);
   for (const placeName of placeNames.slice(1, -1)) {

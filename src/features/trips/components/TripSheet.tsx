@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -8,7 +7,7 @@ import { sizes } from '../../../shared/theme';
 const HANDLE_HEIGHT = 28;
 const COLLAPSED_HEIGHT = 84;
 /** The share of the container that shows the map, below its toolbar, at the middle snap point. */
-const MAP_HEIGHT_RATIOS = { draft: 0.44, planned: 0.26 };
+const MAP_HEIGHT_RATIOS = { draft: 0.42, planned: 0.26 };
 
 export const MIDDLE_SNAP_INDEX = 1;
 
@@ -30,7 +29,6 @@ interface TripSheetProps {
 
 /** Only the handle drags the sheet, since a vertical drag in the content scrolls or reorders it. */
 export function TripSheet({ containerHeight, snapPoints, snapIndex, onSnap, children }: TripSheetProps): ReactElement {
-  const navigation = useNavigation();
   const sheetTop = useSharedValue(containerHeight - snapPoints[snapIndex]);
   const visibleAreaStyle = useAnimatedStyle(() => ({
     height: Math.max(0, containerHeight - sheetTop.get() - HANDLE_HEIGHT),
@@ -42,8 +40,8 @@ export function TripSheet({ containerHeight, snapPoints, snapIndex, onSnap, chil
       animatedPosition={sheetTop}
       enableContentPanningGesture={false}
       handleStyle={styles.handle}
-      // A covered screen can lose its height, which makes the sheet report a wrong index.
-      onChange={(index) => index >= 0 && navigation.isFocused() && onSnap(index)}
+      // Index -1, a closed sheet, has no snap point.
+      onChange={(index) => index >= 0 && onSnap(index)}
     >
       <Animated.View style={visibleAreaStyle}>{children}</Animated.View>
     </MapSheet>

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { RigProfile, Trip } from '../../../shared/api/types';
 import { BackButton } from '../../../shared/components/BackButton';
 import { EmptyState } from '../../../shared/components/EmptyState';
@@ -29,7 +29,6 @@ function TripEditor({ trip, rig }: { trip: Trip; rig: RigProfile }): ReactElemen
 
   const toolbarBottom = useMapToolbarBottom();
   const [containerHeight, setContainerHeight] = useState(useWindowDimensions().height);
-  const [hasLayout, setHasLayout] = useState(true);
   const isDraft = trip.status === 'draft';
   const snapPoints = useMemo(
     () => getSnapPoints(containerHeight, toolbarBottom, isDraft),
@@ -45,15 +44,9 @@ function TripEditor({ trip, rig }: { trip: Trip; rig: RigProfile }): ReactElemen
     setSnapIndex(Math.min(snapIndex, MIDDLE_SNAP_INDEX));
   };
 
-  // The sheet cannot recover its position after a layout without height, so it is unmounted meanwhile.
-  const handleLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
-    setHasLayout(layout.height > 0);
-    setContainerHeight((height) => layout.height || height);
-  };
-
   return (
     <View style={styles.screen}>
-      <View style={styles.container} onLayout={handleLayout}>
+      <View style={styles.container} onLayout={({ nativeEvent }) => setContainerHeight(nativeEvent.layout.height)}>
         <TripMap
           waypoints={trip.waypoints}
           route={routeQuery.data}
@@ -74,24 +67,22 @@ function TripEditor({ trip, rig }: { trip: Trip; rig: RigProfile }): ReactElemen
             />
           )}
         </MapToolbar>
-        {hasLayout && (
-          <TripSheet
-            containerHeight={containerHeight}
-            snapPoints={snapPoints}
-            snapIndex={snapIndex}
-            onSnap={setSnapIndex}
-          >
-            <TripDetails
-              trip={trip}
-              rig={rig}
-              routeQuery={routeQuery}
-              planning={planning}
-              fuelCheck={fuelCheck}
-              highlight={highlight}
-              onHighlight={showHighlight}
-            />
-          </TripSheet>
-        )}
+        <TripSheet
+          containerHeight={containerHeight}
+          snapPoints={snapPoints}
+          snapIndex={snapIndex}
+          onSnap={setSnapIndex}
+        >
+          <TripDetails
+            trip={trip}
+            rig={rig}
+            routeQuery={routeQuery}
+            planning={planning}
+            fuelCheck={fuelCheck}
+            highlight={highlight}
+            onHighlight={showHighlight}
+          />
+        </TripSheet>
       </View>
       <TripFooter trip={trip} isStale={isRouteStale(trip, rig)} planning={planning} />
     </View>
