@@ -55,7 +55,7 @@ export function selectAccountRig<Candidate extends RigProfile>(rigs: Candidate[]
   )[0];
 }
 
-/** Gives the account's rig the values of `replacedRig`. */
-export function restoreReplacedRig(replacedRig: RigProfile): void {
-  saveRig(copyIdentity(requireRig(), replacedRig));
+/** Gives the account's rig the values of `rig`. */
+export function saveRigValues(rig: RigProfile): void {
+  saveRig(copyIdentity(requireRig(), rig));
 }

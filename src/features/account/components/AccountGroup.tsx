@@ -14,7 +14,13 @@ export function AccountGroup(): ReactElement {
   const isSessionExpired = useIsSessionExpired();
   return (
     <ListGroup title={t('account.settings.account')}>
-      {email !== null && <ListRow icon="account-circle-outline" label={email} />}
+      {email !== null && (
+        <ListRow
+          icon="account-circle-outline"
+          label={t(isSessionExpired ? 'account.settings.signedOut' : 'account.settings.signedIn')}
+          description={email}
+        />
+      )}
       {email === null || isSessionExpired ? (
         <ListRow
           icon="login"
@@ -28,7 +34,7 @@ export function AccountGroup(): ReactElement {
       ) : (
         <SyncStatusRows />
       )}
-      {email !== null && <SignOutRow email={email} />}
+      {email !== null && <SignOutRow />}
     </ListGroup>
   );
 }

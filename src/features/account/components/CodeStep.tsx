@@ -33,7 +33,7 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
       />
       <View style={styles.form}>
         <View style={styles.row}>
-          <AppText variant="bodyStrong" style={styles.rowText}>
+          <AppText variant="labelStrong" style={styles.rowText}>
             {email}
           </AppText>
           <Button
@@ -73,6 +73,6 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
 const styles = StyleSheet.create({
   form: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center' },
-  rowText: { flex: 1 },
+  rowText: { flex: 1, minWidth: 0 },
   rowButton: { paddingRight: 0 },
 });

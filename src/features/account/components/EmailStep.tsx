@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BackButton } from '../../../shared/components/BackButton';
+import { Banner } from '../../../shared/components/Banner';
 import { Button } from '../../../shared/components/Button';
 import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
 import { ErrorCard } from '../../../shared/components/ErrorCard';
@@ -87,11 +88,13 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
           isVisible
           isDestructive
           title={t('account.signIn.switchTitle')}
-          message={t('account.unsentWarning', { count: unsentCount, email: accountEmail })}
+          message={t('account.signIn.switchMessage', { email: accountEmail })}
           confirmLabel={t('account.signIn.switchConfirm')}
           onConfirm={() => sendCode(unconfirmedEmail)}
           onCancel={() => setUnconfirmedEmail(null)}
-        />
+        >
+          <Banner tone="warning" title={t('account.unsentWarning', { count: unsentCount })} />
+        </ConfirmDialog>
       )}
     </Screen>
   );

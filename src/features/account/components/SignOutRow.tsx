@@ -8,7 +8,7 @@ import { signOut } from '../../../store/session/accountActions';
 import { requestSync } from '../../../store/sync/startSync';
 import { useSyncStatusStore } from '../../../store/sync/syncStatus';
 
-export function SignOutRow({ email }: { email: string }): ReactElement {
+export function SignOutRow(): ReactElement {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   const unsentCount = useSyncStatusStore((status) => status.unsentCount);
@@ -38,9 +38,7 @@ export function SignOutRow({ email }: { email: string }): ReactElement {
         onConfirm={confirmSignOut}
         onCancel={() => setIsConfirming(false)}
       >
-        {hasUnsentChanges && (
-          <Banner tone="warning" title={t('account.unsentWarning', { count: unsentCount, email })} />
-        )}
+        {hasUnsentChanges && <Banner tone="warning" title={t('account.unsentWarning', { count: unsentCount })} />}
       </ConfirmDialog>
     </>
   );

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { usePreferencesStore } from '../../../store/preferences';
 import { getTrip } from '../../../store/trips/tripStore';
-import { EMAIL, listServerTitles, renameTrip, renderSignedIn, setConnected, TRIP } from '../../../testing/accountSteps';
+import { listServerTitles, renameTrip, renderSignedIn, setConnected, TRIP } from '../../../testing/accountSteps';
 import { buildPlannedTrip, buildRoute } from '../../../testing/builders';
 import { renderApp, restartApp } from '../../../testing/renderApp';
 
@@ -65,7 +65,7 @@ test('signing out warns of a change from before an offline restart', async () =>
 
   await user.press(screen.getByRole('button', { name: /Sign out/ }));
 
-  expect(screen.getByText(`1 change hasn’t reached ${EMAIL} yet, and will be lost.`)).toBeOnTheScreen();
+  expect(screen.getByText('1 change hasn’t synced yet and will be lost.')).toBeOnTheScreen();
   expect(getTrip(TRIP.id)?.title).toBe('Edited offline');
 });
 

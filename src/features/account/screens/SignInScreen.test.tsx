@@ -127,6 +127,6 @@ test('another address after an expired session asks before unsent changes are lo
 
   await submitEmail(app, OTHER_EMAIL);
 
-  expect(screen.getByText(`1 change hasn’t reached ${EMAIL} yet, and will be lost.`)).toBeOnTheScreen();
+  expect(screen.getByText('1 change hasn’t synced yet and will be lost.')).toBeOnTheScreen();
   expect(app.api.getRequests('POST /auth/code')).toEqual([]);
 });
