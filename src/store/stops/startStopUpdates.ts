@@ -1,8 +1,7 @@
 import { getIsOffline, useConnectionStore, selectIsOffline } from '../../shared/api/connection';
-import type { Trip } from '../../shared/api/types';
 import type { Unsubscribe } from '../../shared/services/device';
 import { subscribeToServerEvents } from '../serverEvents';
-import { useTripStore } from '../trips/tripStore';
+import { compareByLastEdit, listRouteIds, listTrips, useTripStore } from '../trips/tripStore';
 import { invalidateStopLists, loadStopList, STOP_CATEGORIES } from './stopLists';
 import { hasCompleteStopList, pruneStopLists } from './stopListStorage';
 import { pruneWeather } from './weather';
@@ -11,18 +10,10 @@ import { pruneWeather } from './weather';
 const PREFETCHED_TRIP_COUNT = 10;
 const RETRY_INTERVAL_MS = 60_000;
 
-function listTrips(): Trip[] {
-  return [...useTripStore.getState().tripsById.values()];
-}
-
-function listRouteIds(trips: Trip[]): string[] {
-  return trips.flatMap(({ routeId }) => routeId ?? []);
-}
-
 async function saveMissingLists(): Promise<void> {
   const upcomingTrips = listTrips()
     .filter(({ status }) => status !== 'completed')
-    .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt));
+    .sort(compareByLastEdit);
   const downloads = listRouteIds(upcomingTrips)
     .slice(0, PREFETCHED_TRIP_COUNT)
     .flatMap((routeId) =>

@@ -10,7 +10,7 @@ import { navigationRef } from '../../../shared/navigation/navigationRef';
 import { showToast } from '../../../shared/toast';
 import { getTripTitle } from '../../../shared/trip/tripTitle';
 import { addPlaceToTrip, createTrip } from '../../../store/trips/tripActions';
-import { useTripStore } from '../../../store/trips/tripStore';
+import { compareByLastEdit, useTripStore } from '../../../store/trips/tripStore';
 
 /** Opens the trip whose id `savePlace` returns, since it needs a plan next. */
 function saveAndOpenTrip(savePlace: () => string): void {
@@ -25,9 +25,7 @@ export function ExplorePlaceActions({ place, isBlocked }: { place: PlaceSummary;
   const { t } = useTranslation();
   const [isChoosingTrip, setIsChoosingTrip] = useState(false);
   const tripsById = useTripStore((state) => state.tripsById);
-  const trips = [...tripsById.values()]
-    .filter(({ status }) => status !== 'completed')
-    .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt));
+  const trips = [...tripsById.values()].filter(({ status }) => status !== 'completed').sort(compareByLastEdit);
 
   const addToTrip = (trip: Trip): void => {
     setIsChoosingTrip(false);

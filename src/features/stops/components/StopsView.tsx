@@ -24,8 +24,8 @@ const MIDDLE_SHEET_RATIO = 0.675;
 const MIDDLE_SNAP_INDEX = 1;
 const EXPANDED_SNAP_INDEX = 2;
 
-// Screen sizes in points, divided by the font scale.
-const MIN_WIDTH_FOR_FILTER_LABEL = 385;
+// Sizes in points, divided by the font scale.
+const MIN_TOOLBAR_WIDTH_FOR_FILTER_LABEL = 345;
 const MIN_HEIGHT_FOR_PINNED_NOTICES = 740;
 const MIN_HEIGHT_FOR_INITIAL_MAP = 600;
 
@@ -51,11 +51,11 @@ export function StopsView({ plannedTrip, initialCategory, initialMile }: StopsVi
     [route, waypoints, trip.dailyDrivingMaximum],
   );
 
-  const { width, height } = useSafeAreaFrame();
+  const { height } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const fontScale = useFontScale();
-  const [toolbarHeight, setToolbarHeight] = useState(0);
-  const toolbarBottom = useMapToolbarBottom() + Math.max(0, toolbarHeight - sizes.target);
+  const [toolbarSize, setToolbarSize] = useState({ width: Infinity, height: 0 });
+  const toolbarBottom = useMapToolbarBottom() + Math.max(0, toolbarSize.height - sizes.target);
   const snapPoints = useMemo(
     () => [COLLAPSED_SHEET_HEIGHT, Math.round(height * MIDDLE_SHEET_RATIO), height - toolbarBottom - spacing.sm],
     [height, toolbarBottom],
@@ -94,8 +94,8 @@ export function StopsView({ plannedTrip, initialCategory, initialMile }: StopsVi
       <StopsToolbar
         plannedTrip={plannedTrip}
         tab={activeTab}
-        isNarrow={width / fontScale < MIN_WIDTH_FOR_FILTER_LABEL}
-        onLayout={({ nativeEvent }) => setToolbarHeight(nativeEvent.layout.height)}
+        isNarrow={toolbarSize.width / fontScale < MIN_TOOLBAR_WIDTH_FOR_FILTER_LABEL}
+        onLayout={({ nativeEvent }) => setToolbarSize(nativeEvent.layout)}
       />
       <StopsSheet
         snapPoints={snapPoints}

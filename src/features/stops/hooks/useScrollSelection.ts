@@ -7,7 +7,7 @@ function getStickyHeaderHeight(list: FlashListRef<ListItem>, items: ListItem[]):
   return list.getLayout(items.findIndex(({ type }) => type === 'group'))?.height ?? 0;
 }
 
-/** The first stop with at least half of its row below the sticky header. */
+/** The first stop with at least half of its row below the sticky header, or else the last stop. */
 function findTopStopItem(list: FlashListRef<ListItem>, items: ListItem[], scrollOffset: number): ListItem | undefined {
   const top = scrollOffset - list.getFirstItemOffset() + getStickyHeaderHeight(list, items);
   for (let index = Math.max(0, list.getFirstVisibleIndex()); index < items.length; index++) {
@@ -16,7 +16,7 @@ function findTopStopItem(list: FlashListRef<ListItem>, items: ListItem[], scroll
       return items[index];
     }
   }
-  return undefined;
+  return items.findLast(({ type }) => type === 'stop');
 }
 
 /** List props that select the top row on scroll, and scroll to a stop selected on the map or the rail. */
