@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { expect, test } from '@playwright/test';
 import { ensureSampleRegion } from '../../dev/sampleRegion';
 import { createRandom } from '../../dev/sampleRegion/random';
@@ -19,6 +20,8 @@ const MOTORHOME = {
 const LARGEST_RIG = { ...MOTORHOME, heightIn: 180, lengthFt: 65, widthIn: 108, weightLb: 80_000, isTowing: true };
 const VAN = { ...MOTORHOME, heightIn: 110, lengthFt: 22, weightLb: 9000 };
 const TOWN_PAIR_COUNT = 20;
+const FAILED_ROUTE_COUNT = 20;
+const MAX_ROUTER_GROWTH_KB = 100_000;
 
 let stack;
 let client;
@@ -57,6 +60,26 @@ async function findOvernightStop(name) {
   const stops = await listStops(await planDenverToMoab(MOTORHOME), 'overnight');
   return stops.find(({ place }) => place.name === name);
 }
+
+async function requestOffshoreRoutes() {
+  const body = JSON.stringify({ costing: 'truck', locations: [-140, -141].map((lon) => ({ lat: 30, lon })) });
+  for (let index = 0; index < FAILED_ROUTE_COUNT; index++) {
+    expect((await fetch(`${stack.router.url}/route`, { method: 'POST', body })).status).toBe(400);
+  }
+}
+
+function measureRouterMemoryKb() {
+  return Number(execFileSync('ps', ['-o', 'rss=', '-p', String(stack.router.childProcess.pid)], { encoding: 'utf8' }));
+}
+
+test("failed routes do not grow the router's memory", async () => {
+  await requestOffshoreRoutes();
+  const initialMemoryKb = measureRouterMemoryKb();
+
+  await requestOffshoreRoutes();
+
+  expect(measureRouterMemoryKb() - initialMemoryKb).toBeLessThan(MAX_ROUTER_GROWTH_KB);
+});
 
 test('every town is on a road', async () => {
   const response = await fetch(`${stack.router.url}/towns.json`);

@@ -1,7 +1,6 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Actor } from '@valhallajs/valhallajs';
-import type { Pool } from 'generic-pool';
 import { listTowns, type Town } from '../../towns/towns';
 import { computeCacheKey, ensureCacheDirectory } from '../cache';
 
@@ -21,11 +20,11 @@ async function findCoveredTowns(actor: Actor, towns: Town[]): Promise<Town[]> {
 }
 
 /** Lists the towns that the graph in `tileDirectory` covers. The search reads every tile, so it is cached on disk. */
-export async function loadCoveredTowns(tileDirectory: string, actors: Pool<Actor>): Promise<Town[]> {
+export async function loadCoveredTowns(tileDirectory: string, actor: Actor): Promise<Town[]> {
   const towns = listTowns();
   const cacheKey = computeCacheKey([path.basename(tileDirectory), towns]);
   const directory = await ensureCacheDirectory(`towns-${cacheKey}`, async (buildDirectory) => {
-    const coveredTowns = await actors.use((actor) => findCoveredTowns(actor, towns));
+    const coveredTowns = await findCoveredTowns(actor, towns);
     await writeFile(path.join(buildDirectory, FILE_NAME), JSON.stringify(coveredTowns));
   });
   return JSON.parse(await readFile(path.join(directory, FILE_NAME), 'utf8'));

@@ -2,6 +2,6 @@
 import { startHttpService } from '../service';
 import { createRouterApp } from './app';
 
-const [tileDirectory, port, actorCount] = process.argv.slice(2);
+const [tileDirectory, port] = process.argv.slice(2);
 
-void startHttpService(createRouterApp(tileDirectory, Number(actorCount)), Number(port));
+void startHttpService(createRouterApp(tileDirectory), Number(port));
