@@ -13,7 +13,7 @@ export function CarLegSummary({ leg: { stop, estimate } }: { leg: CarLeg }): Rea
   return (
     <>
       <AppText variant="title">
-        {formatDuration(estimate.durationMin)} · {estimate.distance.value} {estimate.distance.unit}
+        {formatDuration(Math.max(1, estimate.durationMin))} · {estimate.distance.value} {estimate.distance.unit}
       </AppText>
       <AppText variant="name" color="textSecondary" numberOfLines={1}>
         to {stop.name}

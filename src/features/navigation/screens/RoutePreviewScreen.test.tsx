@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { getTrip } from '../../../store/trips/tripStore';
-import { buildRig, KINGMAN } from '../../../testing/builders';
+import { buildRig } from '../../../testing/builders';
 import { LOW_CLEARANCE_ROUTE } from '../testing/plans';
 import { pressButton, renderPreview, TRIP_ID } from '../testing/renderTrip';
 

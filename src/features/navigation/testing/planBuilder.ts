@@ -6,7 +6,7 @@ import { buildRoute, buildWaypoint, KINGMAN } from '../../../testing/builders';
 import type { GuidancePlan } from '../machine/types';
 
 const POINT_SPACING_M = 20;
-export const STREET_SPEED_MPS = 12;
+const STREET_SPEED_MPS = 12;
 export const HIGHWAY_SPEED_MPS = 28;
 
 const TURN_ANGLES_DEG: Partial<Record<ManeuverKind, number>> = { left: -90, right: 90, u_turn_left: 180 };
