@@ -6,6 +6,7 @@ import { useSessionStore } from './session/sessionStore';
 
 const MIN_RECONNECT_DELAY_MS = 1000;
 const MAX_RECONNECT_DELAY_MS = 60_000;
+const SESSION_REVOKED_CLOSE_CODE = 4401;
 
 const serverEventSchema: z.ZodType<ServerEvent> = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('stops_changed'), routeId: z.string() }),
@@ -45,7 +46,11 @@ function connectWithToken(apiUrl: string, token: string): Unsubscribe {
       reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
       notifyListeners({ kind: 'resync' });
     };
-    socket.onclose = (): void => {
+    socket.onclose = ({ code }): void => {
+      if (code === SESSION_REVOKED_CLOSE_CODE) {
+        // The refetch gets a 401, which ends the session on this phone.
+        notifyListeners({ kind: 'resync' });
+      }
       reconnectTimer = setTimeout(openSocket, reconnectDelayMs);
       reconnectDelayMs = Math.min(reconnectDelayMs * 2, MAX_RECONNECT_DELAY_MS);
     };

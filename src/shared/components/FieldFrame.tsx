@@ -19,6 +19,14 @@ function getHighlightColor(hasError: boolean, isFocused: boolean): ColorToken | 
   return isFocused ? 'accent' : undefined;
 }
 
+export function FieldError({ message }: { message: string }): ReactElement {
+  return (
+    <AppText role="alert" variant="label" color="errorText">
+      {message}
+    </AppText>
+  );
+}
+
 /** The box, label and error message around a form input. */
 export function FieldFrame({ label, error, isFocused = false, onPress, children }: FieldFrameProps): ReactElement {
   const highlightColor = getHighlightColor(error !== undefined, isFocused);
@@ -35,11 +43,7 @@ export function FieldFrame({ label, error, isFocused = false, onPress, children 
         </AppText>
         {children}
       </Pressable>
-      {error !== undefined && (
-        <AppText role="alert" variant="label" color="errorText">
-          {error}
-        </AppText>
-      )}
+      {error !== undefined && <FieldError message={error} />}
     </View>
   );
 }

@@ -18,6 +18,7 @@ import { secureStorageItems } from '../../testing/fakeServices';
 import { renderApp, restartApp } from '../../testing/renderApp';
 import { getRig } from '../rig/rigStore';
 import { downloadRoute } from '../routes/routeStore';
+import { requestSync } from '../sync/startSync';
 import { addRecentPlace } from '../trips/recentPlaces';
 import { useTripStore } from '../trips/tripStore';
 import { deleteAccount, signIn, signOut } from './accountActions';
@@ -141,4 +142,18 @@ test('the data that a failed erasure leaves does not reach the next account', as
   await signInAndSync(OTHER_EMAIL);
 
   expect(await serializePhoneState()).not.toContain('Canyon week');
+});
+
+test('a sync during the deletion of a guest does not upload the data again', async () => {
+  const { api } = await renderApp({ trips: [TRIP] });
+  await runSync();
+  api.setHandler('DELETE /account', async (request) => {
+    fakeAccountServer.handlers['DELETE /account'](request);
+    void requestSync();
+    await new Promise((resolve) => setTimeout(resolve));
+  });
+
+  await act(deleteAccount);
+
+  expect(api.getRequests('PUT /*')).toHaveLength(2);
 });

@@ -5,7 +5,7 @@ import { resetPersistedStores } from '../persistedStore';
 import { eraseRecords } from '../storage';
 import { useTripStore } from '../trips/tripStore';
 import { runWithSessionLock } from './acquireCredentials';
-import { sendRequest, sendWithToken } from './sendRequest';
+import { runWithToken, sendWithToken } from './sendRequest';
 import { removeCredentials, saveSession, useAccountStore, useSessionStore } from './sessionStore';
 
 /** The owner is cleared last. An interrupted erasure leaves an expired session, whose data no other account gets. */
@@ -60,7 +60,10 @@ export function signOut(): Promise<void> {
 }
 
 /** Erases nothing on the phone unless the server confirms the deletion. */
-export async function deleteAccount(): Promise<void> {
-  await sendRequest({ method: 'DELETE', url: '/account' });
-  await runWithSessionLock(eraseAccountData);
+export function deleteAccount(): Promise<void> {
+  const config = { method: 'DELETE', url: '/account' };
+  return runWithToken(config, (token) =>
+    // Without the lock, a deleted guest could be renewed and upload its data before the response arrives.
+    runWithSessionLock(() => sendWithToken(config, token).then(eraseAccountData)),
+  );
 }

@@ -26,8 +26,25 @@ function discardToken(token: string): Promise<void> {
   });
 }
 
+/** Calls `send` with the token for `config`. After a 401 it repeats the call once, with a guest's renewed token. */
+export async function runWithToken<Result>(
+  config: AxiosRequestConfig,
+  send: (token: string) => Promise<Result>,
+): Promise<Result> {
+  const token = await acquireToken(config);
+  try {
+    return await send(token);
+  } catch (error) {
+    if (!(error instanceof ApiError && error.status === 401)) {
+      throw error;
+    }
+    await discardToken(token);
+    return send(await acquireToken(config));
+  }
+}
+
 /**
- * Sends a request with the session's bearer token, and renews a guest's session after a 401.
+ * Sends a request with the session's bearer token.
  * Rejects with a `UserFacingError`, also when the account's data was erased during the request.
  */
 export async function sendRequest<ResponseBody>(config: AxiosRequestConfig): Promise<ResponseBody> {
@@ -45,14 +62,5 @@ export async function sendRequest<ResponseBody>(config: AxiosRequestConfig): Pro
   };
 
   assertSameGeneration();
-  const token = await acquireToken(config);
-  try {
-    return await sendInGeneration(token);
-  } catch (error) {
-    if (!(error instanceof ApiError && error.status === 401)) {
-      throw error;
-    }
-    await discardToken(token);
-    return sendInGeneration(await acquireToken(config));
-  }
+  return runWithToken(config, sendInGeneration);
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
 import { AppTextInput } from '../../../shared/components/AppTextInput';
+import { FieldError } from '../../../shared/components/FieldFrame';
 import { colors, radii, sizes, spacing } from '../../../shared/theme';
 import { CODE_DIGIT_COUNT } from '../utils/signInInput';
 
@@ -47,11 +48,7 @@ export function CodeInput({ code, error, onChangeText }: CodeInputProps): ReactE
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>
-      {error !== undefined && (
-        <AppText role="alert" variant="label" color="errorText">
-          {error}
-        </AppText>
-      )}
+      {error !== undefined && <FieldError message={error} />}
     </View>
   );
 }

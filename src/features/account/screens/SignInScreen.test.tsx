@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   EMAIL,
   expireSession,
@@ -27,7 +27,9 @@ async function submitEmail({ user }: RenderedApp, email = EMAIL) {
 }
 
 async function typeCode({ user }: RenderedApp, code = SIGN_IN_CODE) {
-  await user.type(await screen.findByLabelText('6-digit code'), code);
+  await user.type(await screen.findByLabelText('6-digit code'), code.slice(0, -1), { skipBlur: true });
+  // The last digit can remove the input, which user.type does not allow for.
+  await act(async () => fireEvent.changeText(screen.getByLabelText('6-digit code'), code));
 }
 
 test('capitals and stray spaces in the address are normalized', async () => {

@@ -1,0 +1,83 @@
+import { randomUUID } from 'node:crypto';
+import type { Page } from '@playwright/test';
+import { planTrip, saveRig } from './steps';
+import { expect, test as base } from './support/fixtures';
+
+const TRIP_TITLE = 'Denver to Moab';
+
+async function signIn(page: Page, typedEmail: string, readCode: () => Promise<string>) {
+  await page.getByRole('textbox', { name: 'Email' }).fill(typedEmail);
+  await page.getByRole('button', { name: 'Email me a code' }).click();
+  const code = await readCode();
+  await page.getByLabel('6-digit code').fill(`${code.slice(0, 3)} ${code.slice(3)}`);
+  await expect(page.getByText(/^Signed in as/)).toBeVisible();
+}
+
+function getTripCard(page: Page, title: string) {
+  return page.getByRole('button').filter({ has: page.getByText(title, { exact: true }) });
+}
+
+async function renameTrip(page: Page, title: string) {
+  await getTripCard(page, TRIP_TITLE).click();
+  await page.getByRole('textbox', { name: 'Trip name' }).fill(title);
+  await page.getByRole('button', { name: 'Back' }).click();
+}
+
+/** A guest plans a trip and signs in, then a second phone signs in from onboarding. Both end on Trips. */
+const test = base.extend<{ signedInPhones: [Page, Page] }>({
+  signedInPhones: async ({ page, secondPage, readSignInCode }, use) => {
+    const email = `driver-${randomUUID()}@example.com`;
+    await saveRig(page);
+    await planTrip(page);
+    await page.getByRole('button', { name: 'Back' }).click();
+    await page.getByRole('button', { name: 'Settings' }).click();
+    await page.getByRole('button', { name: 'Sign in' }).click();
+    await signIn(page, ` ${email.toUpperCase()} `, () => readSignInCode(email));
+    await expect(page.getByText('Everything is synced')).toBeVisible();
+    await page.getByRole('button', { name: 'Back' }).click();
+
+    await secondPage.goto('/');
+    await secondPage.getByRole('link', { name: 'Sign in' }).click();
+    await signIn(secondPage, email, () => readSignInCode(email, 2));
+    await use([page, secondPage]);
+  },
+});
+
+test('a second phone signs in with an emailed code and reads the trip offline', async ({ signedInPhones }) => {
+  const [, secondPage] = signedInPhones;
+  await secondPage.waitForFunction(() => Object.keys(localStorage).some((key) => key.startsWith('account/route/')));
+
+  await secondPage.getByLabel('Airplane mode').check();
+  await getTripCard(secondPage, TRIP_TITLE).click();
+  await secondPage.getByRole('button', { name: 'Directions' }).click();
+
+  await expect(secondPage.getByText(/^Drive (north|south|east|west)/).first()).toBeVisible();
+});
+
+test('edits of one trip on an offline and an online phone both reach both phones', async ({ signedInPhones }) => {
+  const [page, secondPage] = signedInPhones;
+  await secondPage.getByLabel('Airplane mode').check();
+  await renameTrip(secondPage, 'Edited offline');
+  const upload = page.waitForResponse((response) => response.request().method() === 'PUT');
+  await renameTrip(page, 'Edited online');
+  await upload;
+
+  await secondPage.getByLabel('Airplane mode').uncheck();
+  await secondPage.getByRole('alertdialog', { name: 'We kept both versions' }).getByRole('button').click();
+
+  for (const phone of signedInPhones) {
+    await expect(getTripCard(phone, 'Edited online')).toBeVisible();
+    await expect(getTripCard(phone, 'Edited offline (copy)')).toBeVisible();
+  }
+});
+
+test('deleting the account on one phone returns the other to Sign in', async ({ signedInPhones }) => {
+  const [page, secondPage] = signedInPhones;
+
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await page.getByRole('button', { name: 'Delete everything' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Your rig' })).toBeVisible();
+  await expect(secondPage.getByRole('heading', { name: 'You’ve been signed out' })).toBeVisible();
+});
