@@ -1,6 +1,8 @@
 import { buildPlace, buildStop } from '../../testing/builders';
 import { installFakeApi } from '../../testing/fakeApi';
+import { createFakeServices } from '../../testing/fakeServices';
 import { resetState } from '../../testing/resetState';
+import { hydrateSession } from '../session/sessionStore';
 import { loadDetours } from './detours';
 
 /** Each detour is as many miles long as its stop's route mile. */
@@ -15,6 +17,7 @@ function installDetourApi() {
   });
 }
 
+beforeEach(() => hydrateSession(createFakeServices().services.secureStorage));
 afterEach(resetState);
 
 test('a request names at most 25 places', async () => {

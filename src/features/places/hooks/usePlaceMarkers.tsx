@@ -74,36 +74,38 @@ export function usePlaceMarkers<Place extends PlaceSummary>({
       zIndex: PIN_Z_INDEX,
       onPress: () => onPlacePress(place),
     });
-    const buildMarker = ({ properties, geometry }: Feature<Place>): MapMarker => {
+    const buildSelectedMarker = (place: Place, neighborCount: number): MapMarker => ({
+      ...buildPlaceMarker(place),
+      id: `${category}:selected:${place.id}:${neighborCount}`,
+      content: <SelectedPin place={place} category={category} neighborCount={neighborCount} />,
+      zIndex: SELECTED_PIN_Z_INDEX,
+    });
+
+    const features = viewport ? index.getClusters(getOverscanBox(viewport.bounds), viewport.zoom) : [];
+    const selectedFeature =
+      selectedPlace && features.find((feature) => listPlaces(index, feature).includes(selectedPlace));
+    const markers = features.map((feature): MapMarker => {
+      const { properties, geometry } = feature;
+      const isSelected = selectedPlace !== undefined && feature === selectedFeature;
       if ('place' in properties) {
-        return buildPlaceMarker(properties.place);
+        return isSelected ? buildSelectedMarker(selectedPlace, 0) : buildPlaceMarker(properties.place);
       }
       const { cluster_id: clusterId, point_count: count } = properties;
       const [lon, lat] = geometry.coordinates;
+      const expandCluster = (): void =>
+        mapRef.current?.moveCamera({ center: { lat, lon }, zoom: index.getClusterExpansionZoom(clusterId) + 0.5 });
+      if (isSelected) {
+        return { ...buildSelectedMarker(selectedPlace, count - 1), onPress: expandCluster };
+      }
       return {
         id: `${category}:cluster:${clusterId}:${count}`,
         coordinate: { lat, lon },
         content: <MapPin color={category} icon="map-marker" count={count} />,
         accessibilityLabel: t('places.cluster', { count }),
         zIndex: PIN_Z_INDEX,
-        onPress: () =>
-          mapRef.current?.moveCamera({ center: { lat, lon }, zoom: index.getClusterExpansionZoom(clusterId) + 0.5 }),
+        onPress: expandCluster,
       };
-    };
-
-    const features = viewport ? index.getClusters(getOverscanBox(viewport.bounds), viewport.zoom) : [];
-    if (selectedPlace === undefined) {
-      return features.map(buildMarker);
-    }
-    const selectedFeature = features.find((feature) => listPlaces(index, feature).includes(selectedPlace));
-    const neighborCount = selectedFeature ? listPlaces(index, selectedFeature).length - 1 : 0;
-    const selectedMarker: MapMarker = {
-      ...buildPlaceMarker(selectedPlace),
-      ...(selectedFeature && { onPress: buildMarker(selectedFeature).onPress }),
-      id: `${category}:selected:${selectedPlace.id}:${neighborCount}`,
-      content: <SelectedPin place={selectedPlace} category={category} neighborCount={neighborCount} />,
-      zIndex: SELECTED_PIN_Z_INDEX,
-    };
-    return [...features.filter((feature) => feature !== selectedFeature).map(buildMarker), selectedMarker];
+    });
+    return selectedPlace && !selectedFeature ? [...markers, buildSelectedMarker(selectedPlace, 0)] : markers;
   }, [index, places, category, viewport, selectedPlaceId, mapRef, onPlacePress, t]);
 }
