@@ -3,6 +3,7 @@
 use itertools::Itertools;
 
 use crate::places::model::{Amenity, NameQuality, Place, PlaceCaveat, PlaceKind};
+use crate::places::parser::UNNAMED_CAMPGROUND;
 use crate::rigs::FuelType;
 
 pub fn is_alternative_fuel_only(place: &Place) -> bool {
@@ -11,18 +12,14 @@ pub fn is_alternative_fuel_only(place: &Place) -> bool {
 
 /// Fills in what `place` lacks. Of two restrictions the lower one applies.
 pub fn merge_attributes(place: &mut Place, duplicate: &Place) {
+    merge_names(place, duplicate);
+    merge_unavailable_fuel_types(place, duplicate);
     let (summary, other) = (&mut place.summary, &duplicate.summary);
     if other.kind == PlaceKind::RvPark {
         summary.kind = PlaceKind::RvPark;
         if summary.caveat == Some(PlaceCaveat::RvAccessUnconfirmed) {
             summary.caveat = other.caveat;
         }
-    }
-    // "Conoco (Trucks)" and "Conoco (Cars)" together are "Conoco".
-    if place.identity.name_quality == NameQuality::Section
-        && let Some(label_offset) = summary.name.find(" (")
-    {
-        summary.name.truncate(label_offset);
     }
     // A fee on either record means that the place is not known to be free.
     summary.free = summary.free.into_iter().chain(other.free).min();
@@ -35,12 +32,6 @@ pub fn merge_attributes(place: &mut Place, duplicate: &Place) {
         .dedup()
         .copied()
         .collect();
-    // A propane tank on the lot says nothing about the pumps.
-    if summary.unavailable_fuel_types.is_empty() && !is_alternative_fuel_only(duplicate) {
-        summary
-            .unavailable_fuel_types
-            .clone_from(&other.unavailable_fuel_types);
-    }
     if summary.amenities.contains(&Amenity::Diesel) {
         summary
             .unavailable_fuel_types
@@ -77,4 +68,37 @@ pub fn merge_attributes(place: &mut Place, duplicate: &Place) {
         .unique()
         .cloned()
         .collect();
+}
+
+fn merge_names(place: &mut Place, duplicate: &Place) {
+    let name = &mut place.summary.name;
+    match (place.identity.name_quality, duplicate.identity.name_quality) {
+        // "Conoco (Trucks)" and "Conoco (Cars)" together are "Conoco".
+        (NameQuality::Section, _) => name.truncate(name.find(" (").unwrap_or(name.len())),
+        // Neither "Campsite 101" nor "Campsite 102" names the campground that both are part of.
+        (NameQuality::Generic, NameQuality::Generic)
+            if place.summary.kind.is_camping() && *name != duplicate.summary.name =>
+        {
+            UNNAMED_CAMPGROUND.clone_into(name);
+        }
+        _ => {}
+    }
+}
+
+/// What a truck lane or a propane tank lacks says nothing about the station's other pumps.
+fn merge_unavailable_fuel_types(place: &mut Place, duplicate: &Place) {
+    let [is_section, is_duplicate_section] = [&*place, duplicate].map(|record| {
+        is_alternative_fuel_only(record)
+            || matches!(
+                record.identity.name_quality,
+                NameQuality::Generic | NameQuality::Section
+            )
+    });
+    let fuel_types = &mut place.summary.unavailable_fuel_types;
+    let other_fuel_types = &duplicate.summary.unavailable_fuel_types;
+    if is_section {
+        fuel_types.retain(|fuel_type| other_fuel_types.contains(fuel_type));
+    } else if fuel_types.is_empty() && !is_duplicate_section {
+        fuel_types.clone_from(other_fuel_types);
+    }
 }

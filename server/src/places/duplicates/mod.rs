@@ -22,7 +22,9 @@ pub const TILE_MARGIN_M: f64 = 4.0 * MAX_DUPLICATE_DISTANCE_M;
 /// A large campground's center can be this far from the node at its entrance.
 const MAX_DUPLICATE_DISTANCE_M: f64 = 500.0;
 const TRUCK_STOP_LOT_SIZE_M: f64 = 250.0;
-/// The extent of a store, or of a group of unnamed campsites.
+/// The extent of a campground's loops and sites.
+const CAMPGROUND_SIZE_M: f64 = 250.0;
+/// The extent of a store.
 const LARGE_LOT_SIZE_M: f64 = 150.0;
 /// Covers the gas and diesel canopies of one station.
 const STATION_LOT_SIZE_M: f64 = 100.0;
@@ -111,7 +113,7 @@ fn find_max_distance_m(pair: [&Place; 2]) -> Option<f64> {
             if is_specific && (has_same_name || (has_same_business && is_node_and_area)) {
                 MAX_DUPLICATE_DISTANCE_M
             } else if has_same_business || has_anonymous_record {
-                LARGE_LOT_SIZE_M
+                CAMPGROUND_SIZE_M
             } else {
                 SAME_SPOT_DISTANCE_M
             },

@@ -186,3 +186,35 @@ fn a_name_and_its_shorter_form_are_one_place() {
 
     assert_eq!(places.len(), 1);
 }
+
+#[test]
+fn numbered_sites_are_one_unnamed_campground() {
+    let places = resolve_pair(
+        "tourism=caravan_site|name=101",
+        "tourism=caravan_site|name=102",
+        200.0,
+    );
+
+    let [place] = places.try_into().unwrap();
+    assert_eq!(place.name, "Unnamed campground");
+}
+
+#[test]
+fn truck_lanes_without_gas_remove_no_fuel_from_their_station() {
+    for station_tags in [
+        "amenity=fuel|name=Conoco",
+        "amenity=fuel|name=Conoco (Cars)",
+    ] {
+        let places = resolve_pair(
+            "amenity=fuel|name=Conoco (Trucks)|fuel:gasoline=no",
+            station_tags,
+            80.0,
+        );
+
+        let [place] = places.try_into().unwrap();
+        assert_eq!(
+            (&*place.name, place.unavailable_fuel_types),
+            ("Conoco", vec![])
+        );
+    }
+}

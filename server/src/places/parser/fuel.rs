@@ -23,6 +23,9 @@ static OTHER_PRODUCTS: NamePattern =
     LazyLock::new(|| compile_name_pattern(&["and|oil|diesel|gasoline|mart|market"]));
 static DIESEL: NamePattern =
     LazyLock::new(|| compile_name_pattern(&["diesel|truck (lanes?|fuel|fueling)|trucks?$"]));
+static DIESEL_ONLY: NamePattern = LazyLock::new(|| {
+    compile_name_pattern(&["diesel only|trucks only|truck (diesel|lanes?|fuel|fueling)"])
+});
 
 #[derive(Default)]
 pub struct FuelService {
@@ -30,6 +33,13 @@ pub struct FuelService {
     pub has_diesel: bool,
     pub has_propane: bool,
     pub unavailable_fuel_types: Vec<FuelType>,
+}
+
+impl FuelService {
+    /// True of a station for natural gas, hydrogen or charging alone.
+    pub fn lacks_every_rv_fuel(&self) -> bool {
+        self.unavailable_fuel_types == [FuelType::Gas, FuelType::Diesel] && !self.has_propane
+    }
 }
 
 pub fn parse_fuel_service(tags: Tags, normalized_name: &str) -> FuelService {
@@ -48,7 +58,9 @@ pub fn parse_fuel_service(tags: Tags, normalized_name: &str) -> FuelService {
         && !OTHER_PRODUCTS.is_match(normalized_name);
 
     let lacks_gas = !has_gas_tag
-        && (is_alternative_fuel_only || REGULAR_GAS_KEYS.iter().any(|key| tags.is_no(key)));
+        && (is_alternative_fuel_only
+            || DIESEL_ONLY.is_match(normalized_name)
+            || REGULAR_GAS_KEYS.iter().any(|key| tags.is_no(key)));
     let lacks_diesel = !has_diesel_tag && (is_alternative_fuel_only || tags.is_no("fuel:diesel"));
     let has_truck_pumps = tags.has_value("hgv", &["yes", "designated", "only"])
         || tags.is_affirmed("fuel:HGV_diesel")

@@ -20,7 +20,7 @@ pub use feature::is_place_tag;
 use feature::{Feature, classify_feature};
 use fuel::{FuelService, parse_fuel_service};
 use maximums::parse_place_maximum;
-pub use name::normalize_name;
+pub use name::{UNNAMED_CAMPGROUND, normalize_name};
 use tags::Tags;
 
 /// The precision of OpenStreetMap.
@@ -40,6 +40,9 @@ pub fn parse_place(id: PlaceId, coordinate: Coordinate, tags: &[(&str, &str)]) -
         Feature::Station => parse_fuel_service(tags, &normalized_name),
         _ => FuelService::default(),
     };
+    if fuel_service.lacks_every_rv_fuel() {
+        return None;
+    }
     let summary = PlaceSummary {
         id,
         lat: round_to_decimals(coordinate.lat, COORDINATE_DECIMAL_COUNT),

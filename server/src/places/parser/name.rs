@@ -10,6 +10,8 @@ use super::tags::Tags;
 use super::truck_stops::find_truck_stop_chain;
 use crate::places::model::{NameQuality, PlaceIdentity};
 
+pub const UNNAMED_CAMPGROUND: &str = "Unnamed campground";
+
 pub type NamePattern = LazyLock<Regex>;
 
 /// Compiles a pattern that matches any of `alternatives` as whole words of a normalized name.
@@ -70,7 +72,7 @@ pub fn build_display_name(feature: Feature, tags: Tags, normalized_name: &str) -
             format!("Campsite {name}")
         }
         (Some(name), _) => name.split_whitespace().join(" "),
-        (None, Feature::Campground | Feature::RvPark) => "Unnamed campground".to_owned(),
+        (None, Feature::Campground | Feature::RvPark) => UNNAMED_CAMPGROUND.to_owned(),
         (None, Feature::RestArea) => "Rest area".to_owned(),
         (None, Feature::ServiceArea) => "Service area".to_owned(),
         (None, Feature::Retailer { brand }) => brand.to_owned(),

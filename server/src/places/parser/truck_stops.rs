@@ -9,7 +9,7 @@ use super::tags::Tags;
 
 /// "Pilot", "TA" and "Petro" also begin the names of unrelated stations, such as "Petro Mart" and
 /// "Pilot Point Shell", so they match only before one of the chain's own suffixes.
-static CHAINS: LazyLock<[(&str, Regex); 7]> = LazyLock::new(|| {
+static CHAINS: LazyLock<[(&str, Regex); 8]> = LazyLock::new(|| {
     let suffix = "($| [0-9]+| (travel|trucks?|cars|rv|gas|fuel|diesel|express|dealer))";
     [
         ("loves", format!("^loves{suffix}")),
@@ -22,11 +22,13 @@ static CHAINS: LazyLock<[(&str, Regex); 7]> = LazyLock::new(|| {
         ),
         ("sapp bros", "sapp (bros|brothers)".to_owned()),
         ("road ranger", "road ranger".to_owned()),
+        ("one9", "one ?9".to_owned()),
     ]
     .map(|(chain, pattern)| (chain, compile_name_pattern(&[&pattern])))
 });
-static INDEPENDENT_TRUCK_STOP: NamePattern =
-    LazyLock::new(|| compile_name_pattern(&["truck ?(stop|plaza)|truck and travel"]));
+static INDEPENDENT_TRUCK_STOP: NamePattern = LazyLock::new(|| {
+    compile_name_pattern(&["truck ?(stop|plaza|station|center)|truck and (travel|auto)"])
+});
 
 /// Returns the normalized name of the chain that the place's name or brand states.
 pub fn find_truck_stop_chain(tags: Tags, normalized_name: &str) -> Option<&'static str> {
