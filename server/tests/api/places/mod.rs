@@ -1,1 +1,3 @@
-
+mod detail;
+mod explore;
+mod overpass;

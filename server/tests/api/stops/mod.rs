@@ -1,1 +1,5 @@
-
+mod access;
+mod along;
+mod detours;
+mod input;
+pub mod support;
