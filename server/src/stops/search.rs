@@ -14,6 +14,8 @@ use crate::state::AppState;
 
 /// A restriction within a stop's off-route distance plus this margin may be on the way to it.
 const ACCESS_CHECK_MARGIN_MI: f64 = 2.0;
+/// The margin for roads closed to all traffic, which are too common for a wider one.
+const CLOSED_ROAD_MARGIN_MI: f64 = 0.1;
 
 #[derive(PartialEq)]
 pub enum Fit {
@@ -65,16 +67,20 @@ impl StopSearch {
         {
             return result.block.clone().map_or(Fit::Fits, Fit::Blocked);
         }
-        let radius_mi = candidate.pass.off_route_mi + ACCESS_CHECK_MARGIN_MI;
-        let center = candidate.place.coordinate();
-        if self
-            .restrictions
-            .has_blocking_restriction_within(&self.rig, center, radius_mi)
-        {
+        if self.needs_access_check(candidate) {
             Fit::NeedsAccessCheck
         } else {
             Fit::Fits
         }
+    }
+
+    fn needs_access_check(&self, Candidate { place, pass }: &Candidate) -> bool {
+        let center = place.coordinate();
+        let restriction_radius_mi = pass.off_route_mi + ACCESS_CHECK_MARGIN_MI;
+        let closed_road_radius_mi = pass.off_route_mi + CLOSED_ROAD_MARGIN_MI;
+        let restrictions = &self.restrictions;
+        restrictions.has_blocking_restriction_within(&self.rig, center, restriction_radius_mi)
+            || restrictions.has_closed_road_within(center, closed_road_radius_mi)
     }
 }
 

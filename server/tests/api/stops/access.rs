@@ -3,9 +3,11 @@ use std::time::Duration;
 use serde_json::json;
 use wiremock::ResponseTemplate;
 
-use super::support::{EASTBOUND, TestRoute, build_extract, build_point, list_stop_names};
+use super::support::{
+    EASTBOUND, TestRoute, build_extract, build_point, list_stop_names, mount_router,
+};
 use crate::routing::mock_router::{list_router_requests, mock_route};
-use crate::support::{TestApp, receive_event};
+use crate::support::{TestApp, receive_event, wait_until};
 
 const LOW_BRIDGE: [(&str, &str); 1] = [("maxheight", "10'6\"")];
 
@@ -112,9 +114,9 @@ async fn new_import_discards_the_results() {
 #[tokio::test]
 async fn router_outage_withholds_unchecked_stops_until_it_ends() {
     let (app, route) = plan_route_near(&LOW_BRIDGE).await;
-    let outage = mock_route()
+    mock_route()
         .respond_with(ResponseTemplate::new(500))
-        .mount_as_scoped(&app.router)
+        .mount(&app.router)
         .await;
     app.start_workers();
 
@@ -123,7 +125,8 @@ async fn router_outage_withholds_unchecked_stops_until_it_ends() {
         .await;
     assert_eq!(list_stop_names(&list), ["Sinclair"]);
 
-    drop(outage);
+    app.router.reset().await;
+    mount_router(&app).await;
     let list = route.wait_for_fuel_list(None).await;
     assert_eq!(list_stop_names(&list), ["Shell", "Conoco", "Sinclair"]);
 }
@@ -131,14 +134,16 @@ async fn router_outage_withholds_unchecked_stops_until_it_ends() {
 #[tokio::test]
 async fn running_check_is_not_reported_as_unavailable() {
     let (app, route) = plan_route_near(&LOW_BRIDGE).await;
-    let slow_router = mock_route()
+    mock_route()
         .respond_with(ResponseTemplate::new(500).set_delay(Duration::from_hours(1)))
-        .expect(1..)
-        .mount_as_scoped(&app.router)
+        .mount(&app.router)
         .await;
     app.start_workers();
     route.fetch_stops("fuel").await;
-    slow_router.wait_until_satisfied().await;
+    wait_until("the check has reached the router", async || {
+        (list_router_requests(&app).await.len() > 1).then_some(())
+    })
+    .await;
 
     let list = route.fetch_stops("fuel").await;
 

@@ -5,6 +5,8 @@ use pullthru_server::geometry::{Coordinate, LocalPlane};
 use pullthru_server::rigs::Rig;
 use pullthru_server::units::METERS_PER_MILE;
 use serde_json::{Value, json};
+use wiremock::matchers::path;
+use wiremock::{Mock, Request, ResponseTemplate};
 
 use crate::osm::extract::ExtractBuilder;
 use crate::routing::mock_router::mount_straight_router;
@@ -48,6 +50,20 @@ pub async fn start_app_with_places(places: &[(Offset, &str)]) -> TestApp {
     app
 }
 
+/// Mocks a router that has a road at every position, and drives in straight lines.
+pub async fn mount_router(app: &TestApp) {
+    mount_straight_router(app).await;
+    let respond_with_road = |request: &Request| {
+        let location = &request.body_json::<Value>().unwrap()["locations"][0];
+        let edge = json!({ "correlated_lat": location["lat"], "correlated_lon": location["lon"] });
+        ResponseTemplate::new(200).set_body_json(json!([{ "edges": [edge] }]))
+    };
+    Mock::given(path("/locate"))
+        .respond_with(respond_with_road)
+        .mount(&app.router)
+        .await;
+}
+
 /// A stored route, with a client of the guest who owns it.
 pub struct TestRoute {
     pub client: TestClient,
@@ -60,7 +76,7 @@ impl TestRoute {
     }
 
     pub async fn plan_for_rig(app: &TestApp, waypoints: &[Offset], rig: Rig) -> Self {
-        mount_straight_router(app).await;
+        mount_router(app).await;
         let client = app.create_guest_client().await;
         let waypoints = waypoints.iter().copied().map(build_point).collect_vec();
         let request = client
