@@ -139,7 +139,9 @@ fn find_matches<'a>(index: &'a PlaceIndex, query: &ExploreQuery) -> Vec<(f64, &'
     let center = SpherePoint::from(query.center());
     let max_squared_chord = convert_miles_to_squared_chord(query.radius_mi);
     index
-        .list_camps(query.bounds())
+        .camps
+        .find_latitude_band(query.bounds())
+        .iter()
         .filter(|camp| (camp.is_free || !query.free) && (camp.has_hookups || !query.hookups))
         .map(|camp| {
             (

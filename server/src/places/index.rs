@@ -8,9 +8,10 @@ use chrono::{DateTime, Utc};
 use itertools::Itertools;
 use rstar::Envelope;
 
+use super::camp_index::CampIndex;
 use super::duplicates::{TILE_MARGIN_M, resolve_duplicates};
 use super::tile::{Bounds, TileId};
-use super::tile_index::{CampEntry, TileIndex};
+use super::tile_index::TileIndex;
 use super::{Place, PlaceId, StopCategory};
 use crate::geometry::build_envelope;
 
@@ -32,6 +33,7 @@ pub(super) struct StoredTile {
 #[derive(Clone, Default)]
 pub struct PlaceIndex {
     pub(super) version: i64,
+    pub(super) camps: CampIndex,
     stored_tiles: HashMap<TileId, Arc<StoredTile>>,
     tile_indexes: HashMap<TileId, Arc<TileIndex>>,
 }
@@ -43,18 +45,14 @@ impl PlaceIndex {
         bounds: Bounds,
         category: StopCategory,
     ) -> impl Iterator<Item = &Arc<Place>> {
-        self.find_tile_indexes(bounds)
+        TileId::intersecting(bounds)
+            .filter_map(|tile_id| self.tile_indexes.get(&tile_id))
             .flat_map(move |tile| tile.find_places(bounds, category))
     }
 
     /// Finds an unlisted duplicate too, since a saved trip may refer to it.
     pub(super) fn find_place(&self, tile_id: TileId, id: PlaceId) -> Option<&Arc<Place>> {
         self.tile_indexes.get(&tile_id)?.find_place(id)
-    }
-
-    /// Lists the campgrounds and RV parks of every tile that intersects `bounds`.
-    pub(super) fn list_camps(&self, bounds: Bounds) -> impl Iterator<Item = &CampEntry> {
-        self.find_tile_indexes(bounds).flat_map(|tile| &tile.camps)
     }
 
     pub(super) fn list_tile_indexes(&self) -> impl Iterator<Item = &Arc<TileIndex>> {
@@ -110,7 +108,12 @@ impl PlaceIndex {
                 index.tile_indexes.insert(tile_id, Arc::new(tile_index));
             }
         }
-        index
+        let camps = CampIndex::new(
+            index
+                .list_tile_indexes()
+                .flat_map(|tile| tile.list_places()),
+        );
+        Self { camps, ..index }
     }
 
     fn build_tile_index(&self, tile_id: TileId) -> TileIndex {
@@ -127,10 +130,6 @@ impl PlaceIndex {
         self.stored_tiles
             .get(&tile_id)
             .map_or(&[], |tile| &tile.records)
-    }
-
-    fn find_tile_indexes(&self, bounds: Bounds) -> impl Iterator<Item = &Arc<TileIndex>> {
-        TileId::intersecting(bounds).filter_map(|tile_id| self.tile_indexes.get(&tile_id))
     }
 }
 

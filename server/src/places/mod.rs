@@ -1,6 +1,7 @@
 //! Campgrounds, stations and other stops from OpenStreetMap: their tags, storage and index, and
 //! the endpoints that need no route.
 
+mod camp_index;
 mod detail;
 mod duplicates;
 mod explore;

@@ -5,26 +5,15 @@ use std::sync::Arc;
 use itertools::Itertools;
 
 use super::duplicates::ResolvedPlace;
-use super::model::Hookups;
 use super::point_set::PointSet;
-use super::sphere::SpherePoint;
 use super::tile::Bounds;
 use super::{Place, PlaceId, StopCategory};
-
-/// What Explore compares, stored contiguously since it scans thousands of entries.
-pub(super) struct CampEntry {
-    pub position: SpherePoint,
-    pub is_free: bool,
-    pub has_hookups: bool,
-    pub place: Arc<Place>,
-}
 
 pub(super) struct TileIndex {
     /// Sorted by id.
     places: Box<[ResolvedPlace]>,
     fuel_places: PointSet,
     overnight_places: PointSet,
-    pub camps: Box<[CampEntry]>,
     /// All normalized names, so that name search can skip the tile with one substring test.
     pub joined_names: String,
 }
@@ -42,15 +31,6 @@ impl TileIndex {
         Self {
             fuel_places: select_category(StopCategory::Fuel),
             overnight_places: select_category(StopCategory::Overnight),
-            camps: filter_listed(&places)
-                .filter(|place| place.summary.kind.is_camping())
-                .map(|place| CampEntry {
-                    position: place.coordinate().into(),
-                    is_free: place.summary.free == Some(true),
-                    has_hookups: place.summary.hookups > Hookups::None,
-                    place: place.clone(),
-                })
-                .collect(),
             joined_names,
             places: places.into(),
         }
