@@ -1,16 +1,47 @@
-//! Chooses whether the rig drives on from a stop or turns around there.
+//! Chooses the road and the direction in which a leg starts.
 
 use super::search::LegRequest;
 use super::surface::NEGLIGIBLE_UNPAVED_MI;
 use super::{LegResult, PlanError, PlannedLeg, Planner};
+use crate::geometry::measure_turn_deg;
 use crate::routing::turns::find_reversals;
-use crate::routing::valhalla::{Location, Path};
+use crate::routing::valhalla::{Location, Path, RoadFilter, RouterError};
 use crate::units::METERS_PER_MILE;
 
 /// Driving on may add this much distance before turning around is preferred.
 const MAX_ADDED_MI: f64 = 2.5;
+/// How far a GPS fix, and its course, may be from the road that the rig is on.
+const MAX_FIX_ERROR_M: u32 = 35;
+const MAX_COURSE_ERROR_DEG: f64 = 45.0;
 
 impl Planner<'_> {
+    /// Moves a GPS fix onto the nearest road that runs in its direction of travel. The router takes
+    /// the nearest road whatever its direction, which can be the opposite carriageway.
+    pub(super) async fn snap_moving_origin(
+        &self,
+        origin: Location,
+    ) -> Result<Location, RouterError> {
+        let (Some(course_deg), RoadFilter::Permitted) = (origin.heading_deg, origin.road_filter)
+        else {
+            return Ok(origin);
+        };
+        let roads = self
+            .router
+            .locate_roads(self.rig, &[origin.position], MAX_FIX_ERROR_M)
+            .await?
+            .remove(0);
+        let matches_course =
+            |heading_deg| measure_turn_deg(course_deg, heading_deg).abs() <= MAX_COURSE_ERROR_DEG;
+        let road = roads
+            .iter()
+            .find(|road| road.heading_deg.is_some_and(matches_course));
+        Ok(Location {
+            position: road.map_or(origin.position, |road| road.position),
+            ..origin
+        })
+    }
+
+    /// Drives on from a stop, unless turning around there is clearly better.
     pub(super) async fn choose_departure(
         &self,
         request: LegRequest,

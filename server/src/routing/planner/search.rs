@@ -58,7 +58,8 @@ impl<'a> LegSearch<'a> {
 
     /// The only source of `PlannedLeg`s. `draft` stands in for the first request.
     pub async fn find_legal_leg(&mut self, mut draft: Option<Path>) -> LegResult {
-        for _ in 0..MAX_ROUND_COUNT {
+        // Each avoided road may come up only on the way around the previous one.
+        for _ in 0..MAX_ROUND_COUNT + self.planner.avoided_roads.len() {
             let path = match draft.take() {
                 Some(path) => path,
                 None => self.request_path().await?,

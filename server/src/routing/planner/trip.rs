@@ -34,12 +34,12 @@ impl Planner<'_> {
         &self,
         locations: &[Location],
     ) -> Result<Vec<PlannedLeg>, PlanError> {
-        let mut drafts = self.request_drafts(locations).await?.into_iter();
+        let start = self.snap_moving_origin(locations[0]).await?;
+        let destinations = &locations[1..];
+        let mut drafts = self.request_drafts(start, destinations).await?.into_iter();
         let mut legs: Vec<PlannedLeg> = Vec::new();
-        for (leg_index, &destination) in locations[1..].iter().enumerate() {
-            let origin = legs
-                .last()
-                .map_or(locations[0], |leg| leg.path.continuation());
+        for (leg_index, &destination) in destinations.iter().enumerate() {
+            let origin = legs.last().map_or(start, |leg| leg.path.continuation());
             let request = LegRequest {
                 origin,
                 destination,
@@ -62,12 +62,15 @@ impl Planner<'_> {
     }
 
     /// Requests many legs at once, and stops at the first batch that has no path.
-    async fn request_drafts(&self, locations: &[Location]) -> Result<Vec<Draft>, RouterError> {
+    async fn request_drafts(
+        &self,
+        mut origin: Location,
+        destinations: &[Location],
+    ) -> Result<Vec<Draft>, RouterError> {
         let mut drafts = Vec::new();
-        let mut origin = locations[0];
         // A single remaining leg gains nothing from a draft.
-        while drafts.len() + 2 < locations.len() {
-            let batch = build_batch(origin, &locations[drafts.len() + 1..]);
+        while drafts.len() + 1 < destinations.len() {
+            let batch = build_batch(origin, &destinations[drafts.len()..]);
             let Ok(paths) = self
                 .router
                 .request_paths(self.rig, Profile::STRICT, &batch, &[])

@@ -20,6 +20,8 @@ pub struct NearbyRoad {
     /// The road's nearest point to the requested position.
     pub position: Coordinate,
     pub distance_m: f64,
+    /// Direction of travel at `position`. A two-way road is listed once for each direction.
+    pub heading_deg: Option<f64>,
 }
 
 #[derive(Deserialize)]
@@ -31,6 +33,7 @@ struct LocateResult {
 struct Candidate {
     correlated_lat: f64,
     correlated_lon: f64,
+    heading: Option<f64>,
     #[serde(default)]
     edge: Edge,
 }
@@ -102,5 +105,6 @@ fn convert_candidate(candidate: &Candidate, requested: Coordinate) -> NearbyRoad
         is_unpaved,
         position,
         distance_m: requested.distance_m(position),
+        heading_deg: candidate.heading,
     }
 }
