@@ -1,20 +1,29 @@
-//! A view of an OpenStreetMap element that is independent of the file format.
+//! An OpenStreetMap element, independent of the file format.
 
 use crate::geometry::Coordinate;
 use crate::places::OsmType;
 
-pub type TagPredicate = fn(key: &str, value: &str) -> bool;
-
-/// Accessors decode on demand, since most elements are rejected by `id` or `has_tag` alone.
-pub trait Element {
-    fn osm_type(&self) -> OsmType;
-    fn id(&self) -> i64;
-    fn has_tag(&self, predicate: TagPredicate) -> bool;
-    fn tags(&self) -> Vec<(&str, &str)>;
+pub struct Element<'a> {
+    pub osm_type: OsmType,
+    pub id: i64,
+    pub tags: Vec<(&'a str, &'a str)>,
     /// Set for a node.
-    fn position(&self) -> Option<Coordinate>;
+    pub position: Option<Coordinate>,
     /// A way's nodes in order, or a relation's member nodes.
-    fn node_ids(&self) -> Vec<i64>;
+    pub node_ids: Vec<i64>,
     /// A relation's member ways.
-    fn way_ids(&self) -> Vec<i64>;
+    pub way_ids: Vec<i64>,
+}
+
+impl Element<'_> {
+    pub fn new(osm_type: OsmType, id: i64) -> Self {
+        Self {
+            osm_type,
+            id,
+            tags: Vec::new(),
+            position: None,
+            node_ids: Vec::new(),
+            way_ids: Vec::new(),
+        }
+    }
 }

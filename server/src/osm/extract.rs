@@ -37,14 +37,14 @@ impl Extract {
         &self,
         label: &'static str,
         osm_types: &[OsmType],
-        select: impl Fn(&dyn Element) -> Option<T> + Sync,
+        select: impl Fn(&Element) -> Option<T> + Sync,
     ) -> anyhow::Result<Vec<T>> {
         let progress = ProgressBar::no_length()
             .with_style(ProgressStyle::with_template(PROGRESS_TEMPLATE)?)
             .with_message(label)
             .with_finish(ProgressFinish::AndClear);
-        let select = |element: &dyn Element| {
-            if osm_types.contains(&element.osm_type()) {
+        let select = |element: &Element| {
+            if osm_types.contains(&element.osm_type) {
                 select(element)
             } else {
                 None

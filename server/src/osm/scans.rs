@@ -37,8 +37,8 @@ pub fn scan_tagged_elements(extract: &Extract) -> anyhow::Result<Vec<TaggedEleme
     let [has_untagged_nodes, has_ways] = [false; 2].map(AtomicBool::new);
     let osm_types = [OsmType::Node, OsmType::Way, OsmType::Relation];
     let elements = extract.scan("1/3 Restrictions and places", &osm_types, |element| {
-        match element.osm_type() {
-            OsmType::Node if !element.has_tag(|_, _| true) => {
+        match element.osm_type {
+            OsmType::Node if element.tags.is_empty() => {
                 set_flag(&has_untagged_nodes);
                 return None;
             }
@@ -71,19 +71,13 @@ pub fn scan_referenced_ways(
     let restricted_node_ids =
         sort_ids(filter_restricted(elements, OsmType::Node).map(|node| node.id));
     extract.scan("2/3 Roads and outlines", &[OsmType::Way], |way| {
-        let node_ids = way.node_ids();
-        let is_referenced = member_ids.contains(&way.id())
-            || node_ids
-                .iter()
-                .any(|id| restricted_node_ids.binary_search(id).is_ok());
-        is_referenced.then(|| {
-            let tags = way.tags();
-            ReferencedWay {
-                id: way.id(),
-                is_drivable: is_drivable(&tags),
-                road_name: find_road_name(&tags),
-                node_ids,
-            }
+        let is_restricted = |node_id| restricted_node_ids.binary_search(node_id).is_ok();
+        let is_referenced = member_ids.contains(&way.id) || way.node_ids.iter().any(is_restricted);
+        is_referenced.then(|| ReferencedWay {
+            id: way.id,
+            is_drivable: is_drivable(&way.tags),
+            road_name: find_road_name(&way.tags),
+            node_ids: way.node_ids.clone(),
         })
     })
 }
@@ -94,8 +88,8 @@ pub fn scan_positions(
 ) -> anyhow::Result<HashMap<i64, Coordinate>> {
     let node_ids = sort_ids(node_ids);
     let positions = extract.scan("3/3 Coordinates", &[OsmType::Node], |node| {
-        node_ids.binary_search(&node.id()).ok()?;
-        Some((node.id(), node.position()?))
+        node_ids.binary_search(&node.id).ok()?;
+        Some((node.id, node.position?))
     })?;
     Ok(positions.into_iter().collect())
 }
@@ -109,30 +103,34 @@ pub fn filter_restricted(
         .filter(move |element| element.osm_type == osm_type && !element.rules.is_empty())
 }
 
-fn select_tagged_element(element: &dyn Element) -> Option<TaggedElement> {
-    if !element.has_tag(|key, value| is_restriction_tag(key, value) || is_place_tag(key, value)) {
+fn select_tagged_element(element: &Element) -> Option<TaggedElement> {
+    let tags = element.tags.as_slice();
+    let is_place = tags.iter().any(|&(key, value)| is_place_tag(key, value));
+    if !is_place
+        && !tags
+            .iter()
+            .any(|&(key, value)| is_restriction_tag(key, value))
+    {
         return None;
     }
-    let tags = element.tags();
-    let rules = match element.osm_type() {
-        OsmType::Node => parse_rules(&tags),
-        OsmType::Way if is_drivable(&tags) => parse_rules(&tags),
+    let rules = match element.osm_type {
+        OsmType::Node => parse_rules(tags),
+        OsmType::Way if is_drivable(tags) => parse_rules(tags),
         OsmType::Way | OsmType::Relation => Vec::new(),
     };
-    let is_place = tags.iter().any(|&(key, value)| is_place_tag(key, value));
-    let place_tags = if is_place { tags.as_slice() } else { &[] };
+    let place_tags = if is_place { tags } else { &[] };
     (is_place || !rules.is_empty()).then(|| TaggedElement {
-        osm_type: element.osm_type(),
-        id: element.id(),
+        osm_type: element.osm_type,
+        id: element.id,
         rules,
-        road_name: find_road_name(&tags),
+        road_name: find_road_name(tags),
         place_tags: place_tags
             .iter()
             .map(|&(key, value)| (key.to_owned(), value.to_owned()))
             .collect(),
-        position: element.position(),
-        node_ids: element.node_ids(),
-        way_ids: element.way_ids(),
+        position: element.position,
+        node_ids: element.node_ids.clone(),
+        way_ids: element.way_ids.clone(),
     })
 }
 

@@ -10,23 +10,20 @@ use indicatif::ProgressBar;
 use quick_xml::events::{BytesStart, Event};
 use quick_xml::{Reader, XmlVersion};
 
-use super::element::{Element, TagPredicate};
+use super::element::Element;
 use crate::geometry::Coordinate;
 use crate::places::OsmType;
 
+/// An element whose children are still being read, and the text of its tags.
 struct XmlElement {
-    osm_type: OsmType,
-    id: i64,
-    position: Option<Coordinate>,
+    element: Element<'static>,
     tags: Vec<(String, String)>,
-    node_ids: Vec<i64>,
-    way_ids: Vec<i64>,
 }
 
 pub fn scan_xml<T>(
     path: &Path,
     progress: &ProgressBar,
-    select: impl Fn(&dyn Element) -> Option<T>,
+    select: impl Fn(&Element) -> Option<T>,
 ) -> anyhow::Result<Vec<T>> {
     let file = File::open(path)?;
     progress.set_length(file.metadata()?.len());
@@ -42,7 +39,7 @@ pub fn scan_xml<T>(
 
 fn read_elements<T>(
     reader: &mut Reader<impl BufRead>,
-    select: impl Fn(&dyn Element) -> Option<T>,
+    select: impl Fn(&Element) -> Option<T>,
 ) -> anyhow::Result<Vec<T>> {
     let mut selection = Vec::new();
     let mut open_element: Option<XmlElement> = None;
@@ -57,7 +54,11 @@ fn read_elements<T>(
             },
             Event::End(end) if end.name().0 == "osm" => return Ok(selection),
             Event::End(end) if parse_osm_type(end.name().0).is_some() => {
-                selection.extend(open_element.take().and_then(|element| select(&element)));
+                selection.extend(
+                    open_element
+                        .take()
+                        .and_then(|element| element.apply_selector(&select)),
+                );
             }
             Event::Eof => bail!("missing </osm>"),
             _ => {}
@@ -94,14 +95,25 @@ impl XmlElement {
             }),
             OsmType::Way | OsmType::Relation => None,
         };
-        let id = parse_attribute(start, "id")?;
-        Ok(Self {
-            osm_type,
-            id,
+        let element = Element {
             position,
+            ..Element::new(osm_type, parse_attribute(start, "id")?)
+        };
+        Ok(Self {
+            element,
             tags: Vec::new(),
-            node_ids: Vec::new(),
-            way_ids: Vec::new(),
+        })
+    }
+
+    fn apply_selector<T>(self, select: impl Fn(&Element) -> Option<T>) -> Option<T> {
+        let tags = self
+            .tags
+            .iter()
+            .map(|(key, value)| (key.as_str(), value.as_str()))
+            .collect();
+        select(&Element {
+            tags,
+            ..self.element
         })
     }
 
@@ -110,47 +122,14 @@ impl XmlElement {
             "tag" => self
                 .tags
                 .push((parse_attribute(child, "k")?, parse_attribute(child, "v")?)),
-            "nd" => self.node_ids.push(parse_attribute(child, "ref")?),
+            "nd" => self.element.node_ids.push(parse_attribute(child, "ref")?),
             "member" => match parse_osm_type(&parse_attribute::<String>(child, "type")?) {
-                Some(OsmType::Node) => self.node_ids.push(parse_attribute(child, "ref")?),
-                Some(OsmType::Way) => self.way_ids.push(parse_attribute(child, "ref")?),
+                Some(OsmType::Node) => self.element.node_ids.push(parse_attribute(child, "ref")?),
+                Some(OsmType::Way) => self.element.way_ids.push(parse_attribute(child, "ref")?),
                 Some(OsmType::Relation) | None => {}
             },
             _ => {}
         }
         Ok(())
-    }
-}
-
-impl Element for XmlElement {
-    fn osm_type(&self) -> OsmType {
-        self.osm_type
-    }
-
-    fn id(&self) -> i64 {
-        self.id
-    }
-
-    fn has_tag(&self, predicate: TagPredicate) -> bool {
-        self.tags.iter().any(|(key, value)| predicate(key, value))
-    }
-
-    fn tags(&self) -> Vec<(&str, &str)> {
-        self.tags
-            .iter()
-            .map(|(key, value)| (key.as_str(), value.as_str()))
-            .collect()
-    }
-
-    fn position(&self) -> Option<Coordinate> {
-        self.position
-    }
-
-    fn node_ids(&self) -> Vec<i64> {
-        self.node_ids.clone()
-    }
-
-    fn way_ids(&self) -> Vec<i64> {
-        self.way_ids.clone()
     }
 }
