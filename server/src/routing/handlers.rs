@@ -3,7 +3,8 @@
 use std::sync::Arc;
 
 use axum::Json;
-use axum::extract::State;
+use axum::extract::{FromRequestParts, State};
+use axum::http::request::Parts;
 use serde::Serialize;
 use utoipa::ToSchema;
 use utoipa_axum::router::OpenApiRouter;
@@ -15,6 +16,7 @@ use super::check::deduplicate_restrictions;
 use super::planner::{PlanError, Planner};
 use super::request::{RouteRequest, RouteWaypoint};
 use super::route::Route;
+use super::store::StoredRoute;
 use super::valhalla::Location;
 use crate::auth::Session;
 use crate::http::{ApiError, ApiResult, ValidJson, ValidPath};
@@ -53,6 +55,20 @@ async fn plan_route(
     Ok(Json(stored.route.clone()))
 }
 
+/// The caller's route with the id in the URL path.
+struct OwnedRoute(Arc<StoredRoute>);
+
+impl FromRequestParts<AppState> for OwnedRoute {
+    type Rejection = ApiError;
+
+    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
+        let session = Session::from_request_parts(parts, state).await?;
+        let ValidPath(route_id) = ValidPath::<Uuid>::from_request_parts(parts, state).await?;
+        let stored = state.routes.find_owned(session.account_id, route_id);
+        Ok(Self(stored.await?))
+    }
+}
+
 /// Get a stored route of this account.
 #[utoipa::path(
     get,
@@ -60,16 +76,8 @@ async fn plan_route(
     params(("routeId" = Uuid, Path)),
     responses((status = 200, body = Route))
 )]
-async fn get_route(
-    State(state): State<AppState>,
-    session: Session,
-    ValidPath(route_id): ValidPath<Uuid>,
-) -> ApiResult<Json<Route>> {
-    let stored = state
-        .routes
-        .find_owned(session.account_id, route_id)
-        .await?;
-    Ok(Json(stored.route.clone()))
+async fn get_route(OwnedRoute(stored): OwnedRoute) -> Json<Route> {
+    Json(stored.route.clone())
 }
 
 #[derive(Serialize, ToSchema)]
@@ -88,13 +96,8 @@ struct AvoidedRestrictionList {
 )]
 async fn list_avoided_restrictions(
     State(state): State<AppState>,
-    session: Session,
-    ValidPath(route_id): ValidPath<Uuid>,
+    OwnedRoute(stored): OwnedRoute,
 ) -> ApiResult<Json<AvoidedRestrictionList>> {
-    let stored = state
-        .routes
-        .find_owned(session.account_id, route_id)
-        .await?;
     let index = require_index(&state).await?;
     let planner = Planner::new(&state.router, &index, &stored.request);
     let broken_restrictions = planner

@@ -130,6 +130,7 @@ async fn unusable_file_is_refused_and_the_previous_import_stays() {
             &VILLAGE_PBF[..VILLAGE_PBF.len() - 1],
             "truncated",
         ),
+        (".osm.pbf", &[0; 64], "truncated"),
         (".osm.pbf", b"<html>Not found</html>", "not valid OSM PBF"),
         (".osm", &VILLAGE_XML[..VILLAGE_XML.len() / 2], "truncated"),
         (
