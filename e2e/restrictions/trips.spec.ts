@@ -2,9 +2,9 @@ import { expect } from '@playwright/test';
 import { buildRequest, getIsland, passesOffset, test } from './fixtures';
 import type { Offset } from './island';
 import { CENTER, EAST_END, EAST_FORK, WEST_END } from './layouts';
-import { TRIP_LAYOUTS } from './tripLayouts';
+import { PARALLEL_ROAD_OFFSETS_M, TRIP_LAYOUTS } from './tripLayouts';
 
-const { onlyRoad, bypassedRoad, lowRoadWithPostedBypass } = TRIP_LAYOUTS;
+const { onlyRoad, bypassedRoad, dividedRoad, parallelRoads, lowRoadWithPostedBypass } = TRIP_LAYOUTS;
 
 test('the check gives the lowest restrictions that the route passes', async ({ client }) => {
   const { check } = await client.planRoute(buildRequest({ layout: lowRoadWithPostedBypass }));
@@ -71,4 +71,32 @@ test('a route from a moving rig starts in its direction of travel', async ({ cli
   const route = await client.planRoute({ rig, waypoints: [{ ...origin, headingDeg: 90 }, destination] });
 
   expect(passesOffset(route, bypassedRoad, EAST_FORK)).toBe(true);
+});
+
+test('a fix nearer to the opposite carriageway starts on the one in its direction of travel', async ({ client }) => {
+  const {
+    rig,
+    waypoints: [origin, destination],
+  } = buildRequest({
+    layout: dividedRoad,
+    waypoints: [
+      [0, 14],
+      [2000, 0],
+    ],
+  });
+
+  const route = await client.planRoute({ rig, waypoints: [{ ...origin, headingDeg: 90 }, destination] });
+
+  expect(route.maneuvers[0].roadName).toBe('Eastbound');
+});
+
+test('a route avoids 15 roads, each of which bypasses the previous one', async ({ client }) => {
+  const offsets = PARALLEL_ROAD_OFFSETS_M.map((northM): Offset => [0, northM]);
+  const avoidedRoads = getIsland(parallelRoads)
+    .locateAll(offsets.slice(0, -1))
+    .map((point) => ({ ...point, headingDeg: 90 }));
+
+  const route = await client.planRoute({ ...buildRequest({ layout: parallelRoads }), avoidedRoads });
+
+  expect(passesOffset(route, parallelRoads, offsets.at(-1)!)).toBe(true);
 });

@@ -132,4 +132,10 @@ export const WARNING_CASES: (RouteCase & { warnings: Record<string, unknown>[] }
     waypoints: [WEST_END, [0, 200], EAST_END],
     warnings: [{ kind: 'turn_around', waypointIndex: 1 }],
   },
+  {
+    title: 'a destination 60 m along a closed road',
+    layout: drawOnlyRoad({ access: 'no' }),
+    waypoints: [WEST_END, [-440, 0]],
+    warnings: [{ kind: 'ends_short', distanceMi: expect.closeTo(0.04) }],
+  },
 ];
