@@ -19,6 +19,7 @@ export const navigation = {
     locating: 'Finding your position',
     locatingWeak: 'GPS is weak. Move into the open, and check that Precise Location is on.',
     then: 'Then',
+    turnAround: 'Turn around where it’s safe',
   },
   destination: 'Destination',
   distanceUnits: { ft: 'ft', mi: 'mi', m: 'm', km: 'km' },
@@ -148,6 +149,7 @@ export const navigation = {
     quarterMile: 'a quarter mile',
     rejoined: 'You’re back on the route.',
     then: 'Then {{instruction}}',
+    turnAround: 'Turn around where it’s safe, then {{instruction}}',
     warning: 'Caution: {{hazard}} in {{distance}}.',
     warningHere: 'Caution: {{hazard}} ahead.',
     hazards: {

@@ -56,6 +56,13 @@ export function hasNextLeg({ plan, legIndex }: NavigationState): boolean {
   return legIndex < plan.stops.length - 1;
 }
 
+/** Whether the drive starts against the direction in which the vehicle came. */
+export function startsWithTurnAround({ plan, firstLegIndex }: NavigatingState): boolean {
+  return plan.route.warnings.some(
+    (warning) => warning.kind === 'turn_around' && warning.waypointIndex === firstLegIndex,
+  );
+}
+
 export function isAtDestination(state: NavigationState): boolean {
   return state.phase === 'arrived' && !hasNextLeg(state);
 }

@@ -1,7 +1,7 @@
 import { measureDistanceM } from '../../../shared/geometry/distance';
 import type { PositionFix } from '../../../shared/services/device';
 import { isAccurate, toMiles } from './fixes';
-import { findManeuverAtMile, getDeparture, hasNextLeg } from './progress';
+import { findManeuverAtMile, getDeparture, hasNextLeg, startsWithTurnAround } from './progress';
 import { announceProgress, isSpeaking, speakPrompts } from './prompts';
 import { isRouteUnsafe, recordReplanFailure, requestRouteIfDue, startReplan } from './replanning';
 import { hasReachedStop, isDrivingNextLeg, JOIN_RADIUS_M, trackFix } from './tracking';
@@ -55,11 +55,14 @@ function skipStop(state: NavigatingState): Transition {
 }
 
 /** Empty when guidance resumes farther along the leg. */
-function listDeparturePrompts({ plan, firstLegIndex, routeMile, tracking }: NavigatingState): Prompt[] {
+function listDeparturePrompts(state: NavigatingState): Prompt[] {
+  const { plan, firstLegIndex, routeMile, tracking } = state;
   const maneuver = getDeparture(plan.route, firstLegIndex);
   const isAtStart =
     routeMile - maneuver.routeMile <= toMiles(JOIN_RADIUS_M) && findManeuverAtMile(plan.route, routeMile) === maneuver;
-  return isAtStart ? [{ kind: 'depart', maneuver, isJoining: tracking.status === 'joining' }] : [];
+  const joining = tracking.status === 'joining' ? 'joining' : null;
+  const preparation = startsWithTurnAround(state) ? 'turnAround' : joining;
+  return isAtStart ? [{ kind: 'depart', maneuver, preparation }] : [];
 }
 
 function followRoute(previousState: NavigatingState, fix: PositionFix): Transition {

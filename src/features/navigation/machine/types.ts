@@ -95,7 +95,7 @@ export interface ManeuverPrompt {
 }
 
 export type Prompt =
-  | { kind: 'depart'; maneuver: Maneuver; isJoining: boolean }
+  | { kind: 'depart'; maneuver: Maneuver; preparation: 'turnAround' | 'joining' | null }
   | ManeuverPrompt
   | { kind: 'warning'; warning: RouteWarning; distanceMi: number }
   | { kind: 'fuelGap'; notice: FuelNotice; distanceMi: number }

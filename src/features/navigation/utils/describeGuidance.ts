@@ -14,6 +14,7 @@ import {
   getDeparture,
   getRouteMile,
   estimateTravel,
+  startsWithTurnAround,
   type TravelEstimate,
 } from '../machine/progress';
 import { findFuelNoticeAhead, listWarningsAhead } from '../machine/prompts';
@@ -73,7 +74,15 @@ export function describeBanner(state: NavigatingState): ManeuverBanner | Message
   }
   if (tracking.status === 'joining') {
     const detail = getDeparture(plan.route, state.firstLegIndex).instruction;
-    return { kind: 'message', icon: 'navigation', isWarning: false, title: t('navigation.banner.joining'), detail };
+    return startsWithTurnAround(state)
+      ? {
+          kind: 'message',
+          icon: 'arrow-u-down-left-bold',
+          isWarning: true,
+          title: t('navigation.banner.turnAround'),
+          detail,
+        }
+      : { kind: 'message', icon: 'navigation', isWarning: false, title: t('navigation.banner.joining'), detail };
   }
   const maneuver = findNextManeuver(state);
   return {

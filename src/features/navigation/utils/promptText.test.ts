@@ -23,3 +23,15 @@ test('a turn 20 m after another is spoken only with that one', () => {
 test('a turn 120 m after another is spoken with that one, and again by itself', () => {
   expect(listUtterances(120)).toEqual(['Turn left onto Elm. Then turn right onto Oak.', 'Turn right onto Oak.']);
 });
+
+test('a route that starts against the direction of travel says to turn around first', () => {
+  const { route, stops } = buildPlan([{ kind: 'depart', roadName: 'Elm', distanceM: 500 }, { kind: 'arrive' }]);
+  const warnings = [{ ...route.maneuvers[0], kind: 'turn_around' as const, waypointIndex: 0 }];
+  const drive = new SimulatedDrive({ route: { ...route, warnings }, stops });
+
+  drive.driveRemainingLegs();
+
+  expect(formatUtterance(drive.listPrompts('depart'), 'imperial')).toBe(
+    'Turn around where it’s safe, then drive on Elm.',
+  );
+});

@@ -76,8 +76,10 @@ export function describeReplanFailure(reason: ReplanReason, failure: ReplanFailu
 function formatPrompt(prompt: Prompt, units: UnitSystem): string {
   switch (prompt.kind) {
     case 'depart':
-      return prompt.isJoining
-        ? t('navigation.speech.joining', { instruction: lowercaseFirstLetter(prompt.maneuver.spokenInstruction) })
+      return prompt.preparation
+        ? t(`navigation.speech.${prompt.preparation}`, {
+            instruction: lowercaseFirstLetter(prompt.maneuver.spokenInstruction),
+          })
         : prompt.maneuver.spokenInstruction;
     case 'maneuver':
       return formatManeuverPrompt(prompt, units);
