@@ -9,6 +9,7 @@ export const navigation = {
     confirmation: 'This trip now avoids {{road}}.',
     limit: 'A trip can avoid up to {{limit}} roads.',
     resume: 'Use this road anyway',
+    shortAction: 'Avoid',
     unnamedRoad: 'the road ahead',
   },
   backgroundFailed: 'Keep Pullthru open. Directions may stop if you lock this phone.',

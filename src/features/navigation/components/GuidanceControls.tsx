@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../shared/components/IconButton';
 import { Pill } from '../../../shared/components/Pill';
@@ -13,7 +14,7 @@ import { NextStopsRail } from './NextStopsRail';
 import { RecenterButton } from './RecenterButton';
 
 const MIN_HEIGHT_FOR_COLUMNS = 370;
-const MIN_HEIGHT_FOR_RAIL = 150;
+const MIN_HEIGHT_FOR_RAIL = 200;
 
 interface GuidanceControlsProps {
   state: NavigatingState;
@@ -22,8 +23,9 @@ interface GuidanceControlsProps {
   onRecenter: () => void;
 }
 
-/** The controls between the turn card and the HUD. They form rows when that space is low. */
+/** The controls between the turn card and the HUD. In a low space they form rows that leave the vehicle uncovered. */
 export function GuidanceControls({ state, stopsAhead, isFollowing, onRecenter }: GuidanceControlsProps): ReactElement {
+  const { t } = useTranslation();
   const [height, setHeight] = useState(Infinity);
   const isCompact = height < MIN_HEIGHT_FOR_COLUMNS;
   const voice = getVoiceAction(usePreferencesStore((preferences) => preferences.isVoiceEnabled));
@@ -35,7 +37,13 @@ export function GuidanceControls({ state, stopsAhead, isFollowing, onRecenter }:
       <View style={styles.bottomRow}>
         <View style={styles.pills}>
           {markReachedAction && <Pill {...markReachedAction} color="accent" />}
-          {avoidAction && <Pill {...avoidAction} />}
+          {avoidAction && (
+            <Pill
+              {...avoidAction}
+              label={isCompact ? t('navigation.avoid.shortAction') : avoidAction.label}
+              accessibilityLabel={avoidAction.label}
+            />
+          )}
         </View>
         <View style={[styles.buttons, isCompact && styles.buttonRow]}>
           <IconButton

@@ -14,6 +14,7 @@ import { sizes, spacing } from '../../../shared/theme';
 import { useUnits } from '../../../store/rig/rigStore';
 import { useTrip } from '../../../store/trips/tripStore';
 import { useCurrentTime } from '../../places/hooks/useCurrentTime';
+import { useIsLargeText } from '../../places/hooks/useFontScale';
 import { listStopActions } from '../guidance/guidanceActions';
 import type { NavigatingState } from '../machine/types';
 import { describeStopPosition, estimateTravelToStop } from '../utils/describeGuidance';
@@ -35,18 +36,16 @@ export function GuidanceHud({ tripId, state, onEnd }: GuidanceHudProps): ReactEl
   const stop = state.plan.stops[state.legIndex];
   const { distanceMi, durationMin } = estimateTravelToStop(state);
   const actions = listStopActions(state);
+  const isLargeText = useIsLargeText();
+  const arrivalCell = {
+    label: t('navigation.hud.arrival'),
+    value: format(addMinutes(nowMs, durationMin), t('navigation.hud.timeFormat')),
+  };
+  const timeCell = { label: t('navigation.hud.timeLeft'), value: formatDuration(Math.max(1, durationMin)) };
+  const distanceCell = { label: t('navigation.hud.distance'), value: formatDistance(distanceMi, units) };
   return (
     <>
-      <StatCells
-        cells={[
-          {
-            label: t('navigation.hud.arrival'),
-            value: format(addMinutes(nowMs, durationMin), t('navigation.hud.timeFormat')),
-          },
-          { label: t('navigation.hud.timeLeft'), value: formatDuration(Math.max(1, durationMin)) },
-          { label: t('navigation.hud.distance'), value: formatDistance(distanceMi, units) },
-        ]}
-      />
+      <StatCells cells={isLargeText ? [arrivalCell, distanceCell] : [arrivalCell, timeCell, distanceCell]} />
       <Divider />
       <View style={styles.row}>
         <AppPressable

@@ -7,6 +7,7 @@ import { StatCells } from '../../../shared/components/StatCells';
 import { formatDistance, formatDuration } from '../../../shared/format/travel';
 import { useRig, useUnits } from '../../../store/rig/rigStore';
 import { useFuelGaps } from '../../../store/stops/useFuelGaps';
+import { useIsLargeText } from '../../places/hooks/useFontScale';
 import { estimateTravel, getArrival } from '../machine/progress';
 import { describePlannedRig, describeStalePlan, listRemainingWarnings } from '../utils/describePreview';
 import type { PlanPosition } from '../utils/tripPlan';
@@ -23,15 +24,13 @@ export function PreviewSummary({ trip, position }: { trip: Trip; position: PlanP
   const endMile = getArrival(plan.route, plan.stops.length - 1).routeMile;
   const { distanceMi, durationMin } = estimateTravel(plan.route, routeMile, endMile);
   const stopCount = plan.stops.length - legIndex;
+  const isLargeText = useIsLargeText();
+  const distanceCell = { label: t('navigation.hud.distance'), value: formatDistance(distanceMi, units) };
+  const timeCell = { label: t('navigation.preview.driveTime'), value: formatDuration(durationMin) };
+  const stopsCell = { label: t('navigation.preview.stops', { count: stopCount }), value: String(stopCount) };
   return (
     <>
-      <StatCells
-        cells={[
-          { label: t('navigation.hud.distance'), value: formatDistance(distanceMi, units) },
-          { label: t('navigation.preview.driveTime'), value: formatDuration(durationMin) },
-          { label: t('navigation.preview.stops', { count: stopCount }), value: String(stopCount) },
-        ]}
-      />
+      <StatCells cells={isLargeText ? [distanceCell, timeCell] : [distanceCell, timeCell, stopsCell]} />
       <Divider />
       <NextStopRow plan={plan} legIndex={legIndex} />
       {staleReason !== null && (

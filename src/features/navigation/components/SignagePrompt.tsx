@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../../shared/components/Button';
 import { spacing } from '../../../shared/theme';
+import { hideToast } from '../../../shared/toast';
 import { MessageRow } from './MessageRow';
 
 interface SignagePromptProps {
@@ -13,6 +14,8 @@ interface SignagePromptProps {
 /** Not a modal: it follows the Paywall directly, and iOS presents none while another is closing. */
 export function SignagePrompt({ onConfirm, onCancel }: SignagePromptProps): ReactElement {
   const { t } = useTranslation();
+  // The purchase's toast would cover the disclaimer.
+  useEffect(() => hideToast(), []);
   return (
     <>
       <ScrollView alwaysBounceVertical={false} style={styles.message}>
