@@ -13,7 +13,7 @@ export function BadgeList({ badges }: { badges: PlaceBadge[] }): ReactElement | 
     return null;
   }
   return (
-    <View style={[styles.line, styles.wrapping]}>
+    <View style={styles.line}>
       {badges.map((badge) => (
         <Badge key={badge.label} {...badge} />
       ))}
@@ -21,16 +21,14 @@ export function BadgeList({ badges }: { badges: PlaceBadge[] }): ReactElement | 
   );
 }
 
-/** The weather's line never wraps, so the height is the same once it loads. Only the short Free badge shares it. */
+/** Only the short Free badge shares the weather's line, so the height rarely changes when the weather loads. */
 export function WeatherBadgeList({ placeId, badges }: { placeId: string; badges: PlaceBadge[] }): ReactElement {
   const weatherBadge = useWeatherBadge(placeId);
   const inlineBadge = useIsLargeText() ? undefined : badges.find(({ color }) => color === 'success');
   return (
     <View style={styles.lines}>
       <View style={styles.line}>
-        <View style={styles.weather}>
-          {weatherBadge ? <Badge {...weatherBadge} numberOfLines={1} /> : <Shimmer width={108} height={28} />}
-        </View>
+        {weatherBadge ? <Badge {...weatherBadge} numberOfLines={1} /> : <Shimmer width={108} height={28} />}
         {inlineBadge && <Badge {...inlineBadge} />}
       </View>
       <BadgeList badges={badges.filter((badge) => badge !== inlineBadge)} />
@@ -40,7 +38,5 @@ export function WeatherBadgeList({ placeId, badges }: { placeId: string; badges:
 
 const styles = StyleSheet.create({
   lines: { gap: BADGE_GAP },
-  line: { flexDirection: 'row', gap: BADGE_GAP },
-  wrapping: { flexWrap: 'wrap' },
-  weather: { flexShrink: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', gap: BADGE_GAP },
 });
