@@ -1,6 +1,14 @@
 import { t } from '../../../i18n';
 import type { PlaceSummary, RestrictionKind, Rig, StopBlock } from '../../../shared/api/types';
-import { describeRestriction, formatRestrictionValue } from '../../../shared/format/dimensions';
+import {
+  describeRestriction,
+  formatInches,
+  formatLength,
+  formatRestrictionValue,
+  formatWeight,
+} from '../../../shared/format/dimensions';
+
+const VALUE_FORMATTERS = { length: formatLength, height: formatInches, weight: formatWeight };
 
 export interface PlaceFit {
   status: 'fits' | 'unknown' | 'blocked';
@@ -37,8 +45,8 @@ function describeBlock({ cause, restriction }: StopBlock, rig: Rig): string {
   }
   const isOwnRestriction = cause === 'place_restriction';
   const description =
-    isOwnRestriction && restriction.kind === 'length'
-      ? t('places.fit.lengthLimit', { limit: formatRestrictionValue(restriction, rig.units) })
+    isOwnRestriction && restriction.kind === 'length' && restriction.value !== null
+      ? t('places.fit.lengthLimit', { limit: formatLength(restriction.value, rig.units) })
       : describeRestriction(restriction, rig.units);
   const rigValue = formatRigValue(restriction.kind, rig);
   const reason = rigValue === null ? description : t('places.fit.withRigValue', { restriction: description, rigValue });
@@ -63,10 +71,10 @@ export function listExceededRestrictions(place: PlaceSummary, rig: Rig): ListedR
 }
 
 function describeComparisons(restrictions: ListedRestriction[], rig: Rig): string[] {
-  return restrictions.map((restriction) =>
-    t(`places.fit.comparisons.${restriction.kind}`, {
-      limit: formatRestrictionValue(restriction, rig.units),
-      rigValue: formatRigValue(restriction.kind, rig),
+  return restrictions.map(({ kind, value, rigValue }) =>
+    t(`places.fit.comparisons.${kind}`, {
+      limit: VALUE_FORMATTERS[kind](value, rig.units),
+      rigValue: VALUE_FORMATTERS[kind](rigValue, rig.units),
     }),
   );
 }
