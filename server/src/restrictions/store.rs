@@ -26,6 +26,11 @@ impl RestrictionStore {
         }
     }
 
+    /// The index that `load_index` returned last. It may belong to a replaced import.
+    pub async fn get_cached_index(&self) -> Option<Arc<RestrictionIndex>> {
+        self.cached_index.lock().await.clone()
+    }
+
     /// The index of the current import, or `None` when no import has completed.
     pub async fn load_index(&self) -> anyhow::Result<Option<Arc<RestrictionIndex>>> {
         let import_id = sqlx::query_scalar!("select id from map_imports")

@@ -13,7 +13,7 @@ use uuid::Uuid;
 
 use super::assembly::build_route;
 use super::check::deduplicate_restrictions;
-use super::planner::{PlanError, Planner};
+use super::planner::{PlanError, PlannedLeg, Planner};
 use super::request::{RouteRequest, RouteWaypoint};
 use super::route::Route;
 use super::store::StoredRoute;
@@ -39,20 +39,48 @@ async fn plan_route(
     ValidJson(request): ValidJson<RouteRequest>,
 ) -> ApiResult<Json<Route>> {
     request.check_spacing()?;
-    let index = require_index(&state).await?;
-    let planner = Planner::new(&state.router, &index, &request);
-    let legs = planner
-        .plan_trip(&list_locations(&request))
-        .await
-        .map_err(|error| match error {
-            PlanError::Refused(refusal) => refusal.into_api_error(&request),
-            PlanError::Router(error) => error.into(),
-        })?;
+    let (index, legs) = plan_with_current_index(&state, &request).await?;
     let planned = build_route(request, &index, &legs);
     planned.request.check_distance(planned.route.distance_mi)?;
     let stored = state.routes.insert(session.account_id, planned).await?;
     prefetch_tiles(&state, &stored);
     Ok(Json(stored.route.clone()))
+}
+
+/// Plans with the cached index while the database confirms that it is current, and again if not.
+async fn plan_with_current_index(
+    state: &AppState,
+    request: &RouteRequest,
+) -> ApiResult<(Arc<RestrictionIndex>, Vec<PlannedLeg>)> {
+    let cached_index = match state.restrictions.get_cached_index().await {
+        Some(index) => index,
+        None => require_index(state).await?,
+    };
+    let (result, index) = tokio::join!(
+        plan_legs(state, &cached_index, request),
+        require_index(state)
+    );
+    let index = index?;
+    let legs = if index.import_id == cached_index.import_id {
+        result?
+    } else {
+        plan_legs(state, &index, request).await?
+    };
+    Ok((index, legs))
+}
+
+async fn plan_legs(
+    state: &AppState,
+    index: &RestrictionIndex,
+    request: &RouteRequest,
+) -> ApiResult<Vec<PlannedLeg>> {
+    Planner::new(&state.router, index, request)
+        .plan_trip(&list_locations(request))
+        .await
+        .map_err(|error| match error {
+            PlanError::Refused(refusal) => refusal.into_api_error(request),
+            PlanError::Router(error) => error.into(),
+        })
 }
 
 /// The caller's route with the id in the URL path.

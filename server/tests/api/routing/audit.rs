@@ -8,6 +8,7 @@ use super::mock_router::{
     respond_with_legs, respond_with_straight_legs,
 };
 use super::{DESTINATION, ORIGIN, plan_route, post_route, start_app_with_road};
+use crate::osm::extract::ExtractBuilder;
 use crate::support::{RigBuilder, TestApp, assert_error};
 
 const LOW_BRIDGE: [(&str, &str); 1] = [("maxheight", "10'6\"")];
@@ -168,4 +169,19 @@ async fn server_without_an_import_plans_nothing() {
     let response = post_route(&app.create_guest_client().await, &[ORIGIN, DESTINATION]).await;
 
     assert_error(&response, 503, "map_not_imported");
+}
+
+#[tokio::test]
+async fn first_route_after_an_import_is_audited_against_that_import() {
+    let (app, client) = start_app_with_road(&[]).await;
+    mount_straight_router(&app).await;
+    plan_route(&client, &[ORIGIN, DESTINATION]).await;
+    ExtractBuilder::default()
+        .road(&[ORIGIN, DESTINATION], &LOW_BRIDGE)
+        .import(&app)
+        .await;
+
+    let response = post_route(&client, &[ORIGIN, DESTINATION]).await;
+
+    assert_error(&response, 422, "no_legal_route");
 }
