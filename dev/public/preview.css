@@ -116,5 +116,5 @@ div:has(+ input[role='switch']) {
 /* A browser scrolls an `overflow: hidden` box to reveal a focused child, which displaces a bottom
    sheet inside its container. A phone never does. */
 #root div:has(> div > [aria-label='Bottom Sheet']) {
-  overflow: clip;
+  overflow: clip !important;
 }
