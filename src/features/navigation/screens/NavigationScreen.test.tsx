@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { navigationRef } from '../../../shared/navigation/navigationRef';
 import { buildPlace, buildRig, buildStop } from '../../../testing/builders';
 import type { Handlers } from '../../../testing/fakeApi';
@@ -16,6 +17,9 @@ function buildStopHandlers({ isComplete = true } = {}): Handlers {
   };
   return { 'GET /places/along': ({ params }) => ({ stops: stopsByCategory[params.category], isComplete }) };
 }
+
+// The Jest preset's font scale is 2, at which the HUD omits a cell.
+beforeAll(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } }));
 
 test('the turn card and the HUD follow the vehicle', async () => {
   const app = await renderGuidance();
