@@ -29,7 +29,8 @@ const test = base.extend<{ signedInPhones: [Page, Page] }>({
     const email = `driver-${randomUUID()}@example.com`;
     await saveRig(page);
     await planTrip(page);
-    await page.getByRole('button', { name: 'Back' }).click();
+    // A restart returns to Trips, and makes the sign-in use the stored guest token.
+    await page.reload();
     await page.getByRole('button', { name: 'Settings' }).click();
     await page.getByRole('button', { name: 'Sign in' }).click();
     await signIn(page, ` ${email.toUpperCase()} `, () => readSignInCode(email));
