@@ -4,9 +4,12 @@ use super::search::LegRequest;
 use super::{LegResult, PlanError, PlannedLeg, Planner};
 use crate::routing::refusal::RefusalCause;
 use crate::routing::valhalla::{Location, NearbyRoad, Path, RoadFilter, RoadKind};
+use crate::units::METERS_PER_MILE;
 
 /// A leg reaches a place when it ends at most this much farther from it than its access road.
 const ACCESS_TOLERANCE_M: f64 = 50.0;
+/// A closed road this near to a place serves it, unless an open one is about as near.
+const MAX_OWN_ROAD_DISTANCE_M: f64 = 50.0;
 /// Valhalla's default limit on a search radius.
 const SEARCH_RADIUS_M: u32 = 200;
 /// Within this distance the router moves a location to a junction.
@@ -36,6 +39,14 @@ impl Planner<'_> {
             .remove(0);
         let access_road =
             choose_access_road(&roads).ok_or(PlanError::Refused(RefusalCause::NoAccessRoad))?;
+        // The router does not list closed roads, so its nearest road may not be the place's own.
+        if access_road.distance_m > MAX_OWN_ROAD_DISTANCE_M + ACCESS_TOLERANCE_M
+            && self
+                .index
+                .has_closed_road_within(place, MAX_OWN_ROAD_DISTANCE_M / METERS_PER_MILE)
+        {
+            return Err(PlanError::Refused(RefusalCause::NoAccessRoad));
+        }
         let max_gap_m = access_road.distance_m + ACCESS_TOLERANCE_M;
         let reaches_place = |leg: &PlannedLeg| {
             measure_gap_m(leg) <= max_gap_m
