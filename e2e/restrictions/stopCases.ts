@@ -108,4 +108,10 @@ export const BLOCKED_CASES: (RouteCase & { block: Record<string, unknown> })[] =
     layout: drawSideRoad({ motorhome: 'no' }),
     block: { cause: 'access_restriction', restriction: { kind: 'motorhome_ban' } },
   },
+  { title: 'a closed access road', layout: drawSideRoad({ access: 'no' }), block: { cause: 'no_access' } },
+  {
+    title: 'an access road for trucks only',
+    layout: drawSideRoad({ motor_vehicle: 'no', hgv: 'designated' }),
+    block: { cause: 'access_restriction', restriction: { kind: 'motor_vehicle_ban' } },
+  },
 ];
