@@ -3,7 +3,8 @@
 set -euo pipefail
 cd "$(dirname "$0")/.."
 
-document=$(cargo run --quiet --locked --manifest-path server/Cargo.toml -- openapi)
+cargo build-debug --quiet --locked --manifest-path server/Cargo.toml
+document=$("${CARGO_TARGET_DIR:-server/target}/debug/pullthru-server" openapi)
 
 if [[ "${1:-}" != --check ]]; then
   echo "$document" > server/openapi.json

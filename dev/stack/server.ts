@@ -24,15 +24,14 @@ export async function buildServer(profile: 'debug' | 'release' = 'debug'): Promi
   if (process.env.SERVER_BINARY_PATH) {
     return path.resolve(process.env.SERVER_BINARY_PATH);
   }
-  const profileArgs = profile === 'release' ? ['--release'] : [];
+  const commandArgs = profile === 'release' ? ['build', '--release'] : ['build-debug'];
   const cargo = await startProcess('cargo', [
-    'build',
+    ...commandArgs,
     '--locked',
     '--manifest-path',
     SERVER_MANIFEST_PATH,
     '--target-dir',
     TARGET_DIRECTORY,
-    ...profileArgs,
   ]);
   await waitForSuccess(cargo, 'Cannot compile the server: see the errors above');
   return path.join(TARGET_DIRECTORY, profile, 'pullthru-server');
