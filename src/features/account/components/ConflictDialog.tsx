@@ -60,7 +60,11 @@ export function ConflictDialog(): ReactElement | null {
     <Dialog
       isVisible
       title={t(`account.conflict.${conflict.kind}.title`)}
-      message={t(`account.conflict.${conflict.kind}.message`, conflict)}
+      message={
+        conflict.kind === 'tripCopied'
+          ? t('account.conflict.tripCopied.message', conflict)
+          : t('account.conflict.tripKept.message', conflict)
+      }
       actions={<Button label={t('account.conflict.acknowledge')} onPress={resolveConflict} />}
       onClose={resolveConflict}
     />

@@ -83,7 +83,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
       {codeRequest.isError && serverMessage === undefined && (
         <ErrorCard title={t('account.signIn.sendFailed')} error={codeRequest.error} />
       )}
-      {unconfirmedEmail !== null && (
+      {unconfirmedEmail !== null && accountEmail !== null && (
         <ConfirmDialog
           isVisible
           isDestructive
