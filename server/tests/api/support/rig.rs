@@ -17,22 +17,11 @@ impl RigBuilder {
         })
     }
 
-    pub fn height_in(self, height_in: f64) -> Self {
-        Self(Rig {
-            height_in,
-            ..self.0
-        })
-    }
-
     pub fn length_ft(self, length_ft: f64) -> Self {
         Self(Rig {
             length_ft,
             ..self.0
         })
-    }
-
-    pub fn width_in(self, width_in: f64) -> Self {
-        Self(Rig { width_in, ..self.0 })
     }
 
     pub fn weight_lb(self, weight_lb: f64) -> Self {
