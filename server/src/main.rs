@@ -8,6 +8,7 @@ use std::time::Duration;
 
 use anyhow::{Context, anyhow};
 use clap::Parser;
+use mimalloc::MiMalloc;
 use pullthru_server::config::{Config, DatabaseConfig, describe_setting_error};
 use pullthru_server::state::AppContext;
 use pullthru_server::{database, events, http, jobs, osm};
@@ -20,6 +21,11 @@ use tracing_subscriber::EnvFilter;
 const DEFAULT_LOG_FILTER: &str = "warn,pullthru_server=info,sqlx=error";
 /// How long running requests and jobs may take to finish after a shutdown signal.
 const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(10);
+
+/// Each compressed response makes a large aligned allocation. These fragment glibc's heap, so that
+/// cached routes hold about three times their size.
+#[global_allocator]
+static ALLOCATOR: MiMalloc = MiMalloc;
 
 #[derive(Parser)]
 #[command(version, about)]
