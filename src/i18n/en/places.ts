@@ -34,9 +34,9 @@ export const places = {
   exit: 'Exit {{exitNumber}}',
   credit: 'Place data © OpenStreetMap contributors',
   detour: {
-    overnight: '{{distance}} detour',
-    fuel: '{{distance}}, {{duration}} detour',
-    long: { overnight: 'Long detour: {{distance}}', fuel: 'Long detour: {{distance}}, {{duration}}' },
+    distance: '{{distance}} detour',
+    distanceAndDuration: '{{distance}}, {{duration}} detour',
+    long: 'Long detour: {{distance}}, {{duration}}',
     none: 'On your route',
     unavailable: 'Detour unknown',
     longTitle: 'A longer drive than it looks',
@@ -45,12 +45,14 @@ export const places = {
   fit: {
     fits: 'Fits your rig',
     unknown: 'Size limits not listed',
+    unknownWithHookups: 'Hookups and size limits not listed',
     unknownMessage: 'Call ahead to confirm.',
     lengthUnknown: 'Length limit not listed',
     blocked: 'Doesn’t fit your rig',
     comparisons: {
       length: 'Takes rigs up to {{limit}}. Yours is {{rigValue}}.',
       height: 'Clearance is {{limit}}. Your rig is {{rigValue}}.',
+      width: 'Takes rigs up to {{limit}} wide. Yours is {{rigValue}}.',
       weight: 'Takes up to {{limit}}. Your rig is {{rigValue}}.',
     },
     lengthLimit: '{{limit}} limit',

@@ -8,15 +8,14 @@ interface BadgeProps {
   label: string;
   icon?: IconName;
   color?: ColorToken;
-  numberOfLines?: number;
 }
 
-export function Badge({ label, icon, color = 'text', numberOfLines }: BadgeProps): ReactElement {
+export function Badge({ label, icon, color = 'text' }: BadgeProps): ReactElement {
   const palette = usePalette();
   return (
     <View style={[styles.badge, { backgroundColor: getTint(color, palette) }]}>
       {icon && <Icon name={icon} size={16} color={color} />}
-      <AppText variant="labelStrong" color={color} numberOfLines={numberOfLines} style={styles.label}>
+      <AppText variant="labelStrong" color={color} style={styles.label}>
         {label}
       </AppText>
     </View>

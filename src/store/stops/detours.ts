@@ -2,8 +2,10 @@ import { skipToken, useQuery, type QueryKey, type UseQueryResult } from '@tansta
 import { queryClient } from '../../shared/api/queryClient';
 import type { Detour, DetourList, Stop } from '../../shared/api/types';
 import { sendRequest } from '../session/sendRequest';
+import { restoreQueryData } from './restoreQueryData';
 import { splitIntoChunks } from './splitIntoChunks';
 import { invalidateStopLists } from './stopLists';
+import { readDetour, writeDetour } from './stopListStorage';
 
 const MAX_BATCH_SIZE = 25;
 /** Rows that mount within this time of each other share a request, and a fast scroll sends none. */
@@ -25,7 +27,7 @@ function buildQueryKey(routeId: string | null, { place, routeMile }: Stop): Quer
   return ['detour', routeId, place.id, routeMile];
 }
 
-/** Caches each detour under its stop. The server omits one that it failed to plan. */
+/** Caches and saves each detour under its stop. The server omits one that it failed to plan. */
 async function downloadDetours(routeId: string, stops: Stop[], includeGeometry?: true): Promise<Detour[]> {
   const placeIds = stops.map(({ place }) => place.id).join();
   const routeMiles = stops.map(({ routeMile }) => routeMile).join();
@@ -37,7 +39,10 @@ async function downloadDetours(routeId: string, stops: Stop[], includeGeometry?:
     const detour = detours.find(
       ({ placeId, routeMile }) => placeId === stop.place.id && Math.abs(routeMile - stop.routeMile) < PASS_TOLERANCE_MI,
     );
-    queryClient.setQueryData(buildQueryKey(routeId, stop), detour);
+    if (detour !== undefined) {
+      queryClient.setQueryData(buildQueryKey(routeId, stop), detour);
+      void writeDetour(routeId, stop, detour);
+    }
   }
   // The server has also blocked these stops in the route's lists.
   if (detours.some(({ block }) => block)) {
@@ -46,8 +51,11 @@ async function downloadDetours(routeId: string, stops: Stop[], includeGeometry?:
   return detours;
 }
 
-/** One result per stop, from the cache or in batches from the server. Null where the request failed. */
+/** One result per stop, from the cache, from storage or in batches from the server. Null where the request failed. */
 export async function loadDetours(routeId: string, stops: Stop[]): Promise<(Detour | null)[]> {
+  await Promise.all(
+    stops.map((stop) => restoreQueryData(buildQueryKey(routeId, stop), () => readDetour(routeId, stop))),
+  );
   const readCache = (stop: Stop): Detour | null =>
     queryClient.getQueryData<Detour>(buildQueryKey(routeId, stop)) ?? null;
   const uncachedStops = stops.filter((stop) => readCache(stop) === null);

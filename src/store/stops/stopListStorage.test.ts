@@ -1,7 +1,7 @@
 import { buildStop } from '../../testing/builders';
 import { resetState } from '../../testing/resetState';
 import { removeRecords } from '../storage';
-import { pruneStopLists, readStopList, writeStopList } from './stopListStorage';
+import { pruneStopLists, readDetour, readStopList, writeDetour, writeStopList } from './stopListStorage';
 
 const LONG_LIST = { isComplete: true, stops: Array.from({ length: 1200 }, (_, routeMile) => buildStop({ routeMile })) };
 
@@ -25,4 +25,14 @@ test('pruning removes only the lists of unused routes', async () => {
 
   expect(await readStopList('route-1', 'fuel')).toBeNull();
   expect(await readStopList('route-2', 'fuel')).toEqual(LONG_LIST);
+});
+
+test('pruning removes the detours of an unused route', async () => {
+  const stop = buildStop();
+  const detour = { placeId: stop.place.id, routeMile: stop.routeMile, detourMi: 1, detourMin: 2, exitNumber: null };
+  await writeDetour('route-1', stop, detour);
+
+  await pruneStopLists(() => false);
+
+  expect(await readDetour('route-1', stop)).toBeNull();
 });

@@ -1,4 +1,4 @@
-import type { Stop, StopCategory, StopList } from '../../shared/api/types';
+import type { Detour, Stop, StopCategory, StopList } from '../../shared/api/types';
 import { listKeys, readRecord, removeRecords, writeRecord, type StorageKey } from '../storage';
 import { splitIntoChunks } from './splitIntoChunks';
 
@@ -19,6 +19,10 @@ interface StoredPage {
 
 function buildKey(routeId: string, category: StopCategory, part: 'header' | number): StorageKey {
   return `${KEY_PREFIX}${routeId}/${category}/${part}`;
+}
+
+function buildDetourKey(routeId: string, { place, routeMile }: Stop): StorageKey {
+  return `${KEY_PREFIX}${routeId}/detours/${place.id}/${routeMile}`;
 }
 
 function parseRouteId(key: StorageKey): string {
@@ -56,6 +60,15 @@ export async function hasCompleteStopList(routeId: string, category: StopCategor
   return header?.isComplete ?? false;
 }
 
+export async function writeDetour(routeId: string, stop: Stop, detour: Detour): Promise<void> {
+  await writeRecord(buildDetourKey(routeId, stop), detour);
+}
+
+export function readDetour(routeId: string, stop: Stop): Promise<Detour | null> {
+  return readRecord<Detour>(buildDetourKey(routeId, stop));
+}
+
+/** Removes the lists and detours of every other route. */
 export async function pruneStopLists(isRouteInUse: (routeId: string) => boolean): Promise<void> {
   const keys = await listKeys(KEY_PREFIX);
   await removeRecords(keys.filter((key) => !isRouteInUse(parseRouteId(key))));

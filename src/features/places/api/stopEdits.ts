@@ -1,11 +1,18 @@
 import { create } from 'zustand';
 import { t } from '../../../i18n';
 import { describeError } from '../../../shared/api/ApiError';
-import type { Stop, Waypoint } from '../../../shared/api/types';
+import type { Stop, StopCategory, Waypoint } from '../../../shared/api/types';
 import { showToast } from '../../../shared/toast';
-import type { StopAddition } from '../../../shared/trip/stopInsertion';
+import { loadDetours } from '../../../store/stops/detours';
 import { addStopsToTrip, removeStopsFromTrip } from '../../../store/trips/tripPlanning';
 import { getTrip, updateTrip } from '../../../store/trips/tripStore';
+
+/** Identifies the list that a stop was chosen from. */
+export interface StopSource {
+  tripId: string;
+  routeId: string;
+  category: StopCategory;
+}
 
 /** The stops of each re-plan in flight. */
 const usePendingEditStore = create<{ edits: Stop[][] }>(() => ({ edits: [] }));
@@ -37,10 +44,11 @@ async function undoAddition(tripId: string, waypointIds: string[], fuelWaypointI
 }
 
 /** Adds stops with one re-plan, and offers Undo. */
-export function addStops(tripId: string, additions: StopAddition[]): Promise<void> {
-  const stops = additions.map(({ stop }) => stop);
+export function addStops({ tripId, routeId, category }: StopSource, stops: Stop[]): Promise<void> {
   const fuelWaypointIds = (getTrip(tripId)?.waypoints ?? []).filter(({ kind }) => kind === 'fuel').map(({ id }) => id);
   return runEdit(stops, async () => {
+    const detours = await loadDetours(routeId, stops);
+    const additions = stops.map((stop, index) => ({ stop, category, exitNumber: detours[index]?.exitNumber }));
     const { waypointIds } = await addStopsToTrip(tripId, additions);
     showToast({
       message: t('places.trip.added', { count: stops.length, name: stops[0].place.name }),

@@ -36,6 +36,7 @@ export const ExplorePlaceRow = memo(function ExplorePlaceRow({
   const { t } = useTranslation();
   const fit = describePlaceFit(place, place, rig);
   const { icon, color } = FIT_STYLES[fit.status];
+  const isNothingListed = place.hookups === 'unknown' && fit.title === t('places.fit.unknown');
   return (
     <PlaceRow
       name={place.name}
@@ -48,19 +49,26 @@ export const ExplorePlaceRow = memo(function ExplorePlaceRow({
         {FACT_SEPARATOR}
         <AppText variant="bodyStrong">{formatDistance(place.distanceMi, rig.units)}</AppText> {t('places.away')}
       </AppText>
-      <AppText color="textSecondary">{t(`places.hookups.${place.hookups}`)}</AppText>
-      <View style={styles.fit}>
-        <Icon name={icon} size={16} color={color} />
-        <AppText color={color} style={styles.fitTitle}>
-          {fit.title}
-        </AppText>
+      <AppText color="textSecondary">
+        {t(isNothingListed ? 'places.fit.unknownWithHookups' : `places.hookups.${place.hookups}`)}
+      </AppText>
+      {!isNothingListed && (
+        <View style={styles.fit}>
+          <Icon name={icon} size={16} color={color} />
+          <AppText color={color} style={styles.fitTitle}>
+            {fit.title}
+          </AppText>
+        </View>
+      )}
+      <View style={styles.badges}>
+        <WeatherBadgeList placeId={place.id} badges={listOvernightBadges(place)} />
       </View>
-      <WeatherBadgeList placeId={place.id} badges={listOvernightBadges(place)} />
     </PlaceRow>
   );
 });
 
 const styles = StyleSheet.create({
-  fit: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginBottom: 6 },
+  fit: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  badges: { marginTop: spacing.xs },
   fitTitle: { flexShrink: 1 },
 });

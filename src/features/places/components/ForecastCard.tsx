@@ -104,5 +104,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  columns: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around', gap: spacing.sm },
+  columns: { flexDirection: 'row', justifyContent: 'space-around', gap: spacing.xs },
 });

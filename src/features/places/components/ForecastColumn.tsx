@@ -43,7 +43,7 @@ export function ForecastColumn({ day, units, nowMs }: ForecastColumnProps): Reac
         {isFreezing(day.lowF) && <Icon name="snowflake" size={14} color="warning" />}
       </View>
       {wind && (
-        <AppText variant="label" color={isStrongWind(day.windMph) ? 'warning' : 'textSecondary'}>
+        <AppText variant="label" align="center" color={isStrongWind(day.windMph) ? 'warning' : 'textSecondary'}>
           {wind}
         </AppText>
       )}
@@ -52,6 +52,12 @@ export function ForecastColumn({ day, units, nowMs }: ForecastColumnProps): Reac
 }
 
 const styles = StyleSheet.create({
-  column: { flexGrow: 1, alignItems: 'center', gap: 1 },
-  temperatures: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  column: { flex: 1, alignItems: 'center', gap: 1 },
+  temperatures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: 4,
+  },
 });

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '../../../shared/components/AppPressable';
 import { AppText } from '../../../shared/components/AppText';
 import { colors, spacing } from '../../../shared/theme';
 
-interface PlaceRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
+interface PlaceRowProps {
   name: string;
   /** The tile and its captions. */
   leading: ReactNode;
@@ -15,21 +15,9 @@ interface PlaceRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'
 }
 
 /** The layout of a place in a list. Screen readers announce its text, name first. */
-export function PlaceRow({
-  name,
-  leading,
-  isSelected,
-  onPress,
-  children,
-  ...accessibilityProps
-}: PlaceRowProps): ReactElement {
+export function PlaceRow({ name, leading, isSelected, onPress, children }: PlaceRowProps): ReactElement {
   return (
-    <AppPressable
-      aria-selected={isSelected}
-      onPress={onPress}
-      style={[styles.row, isSelected && styles.selected]}
-      {...accessibilityProps}
-    >
+    <AppPressable aria-selected={isSelected} onPress={onPress} style={[styles.row, isSelected && styles.selected]}>
       <View style={styles.content}>
         <AppText variant="name" numberOfLines={2}>
           {name}
@@ -47,7 +35,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingLeft: 6,
     paddingRight: spacing.sm,
-    paddingVertical: 10,
+    paddingVertical: spacing.sm,
     borderBottomColor: colors.divider,
     borderBottomWidth: 1,
   },

@@ -1,26 +1,25 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../../shared/api/connection';
-import type { Waypoint } from '../../../shared/api/types';
+import type { Stop, Waypoint } from '../../../shared/api/types';
 import { Banner } from '../../../shared/components/Banner';
 import { Button } from '../../../shared/components/Button';
-import type { StopAddition } from '../../../shared/trip/stopInsertion';
 import { isEndpoint } from '../../../shared/trip/waypoints';
-import { addStops, removeStop, useIsEditPending } from '../api/stopEdits';
+import { addStops, removeStop, useIsEditPending, type StopSource } from '../api/stopEdits';
 import { ConnectionHint } from './ConnectionHint';
 
 interface RouteStopActionsProps {
-  tripId: string;
-  addition: StopAddition;
+  source: StopSource;
+  stop: Stop;
   /** Set when the stop is in the trip. */
   waypoint?: Waypoint;
   isBlocked: boolean;
 }
 
-export function RouteStopActions({ tripId, addition, waypoint, isBlocked }: RouteStopActionsProps): ReactElement {
+export function RouteStopActions({ source, stop, waypoint, isBlocked }: RouteStopActionsProps): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const isPending = useIsEditPending(addition.stop.place.id);
+  const isPending = useIsEditPending(stop.place.id);
   if (waypoint && isEndpoint(waypoint)) {
     return (
       <Banner
@@ -38,7 +37,7 @@ export function RouteStopActions({ tripId, addition, waypoint, isBlocked }: Rout
           label={t('places.trip.remove')}
           isBusy={isPending}
           isDisabled={isOffline}
-          onPress={() => void removeStop(tripId, addition.stop, waypoint.id)}
+          onPress={() => void removeStop(source.tripId, stop, waypoint.id)}
         />
       ) : (
         <Button
@@ -46,7 +45,7 @@ export function RouteStopActions({ tripId, addition, waypoint, isBlocked }: Rout
           label={t('places.trip.add')}
           isBusy={isPending}
           isDisabled={isOffline || isBlocked}
-          onPress={() => void addStops(tripId, [addition])}
+          onPress={() => void addStops(source, [stop])}
         />
       )}
     </>

@@ -32,16 +32,19 @@ export function RouteStopDetail({ trip, rig, stop, category }: RouteStopDetailPr
   const waypoint = route && findStopWaypoint(stop, category, list?.stops ?? [], locateWaypoints(trip.waypoints, route));
   // Adding the stop makes its detour zero, so the detour stays that of the route which `stop` describes.
   const [detourRouteId] = useState(stop.fits && !waypoint ? trip.routeId : null);
+  const sourceRouteId = detourRouteId ?? trip.routeId;
   const { data: detour, isError: hasDetourFailed } = useDetour(detourRouteId, stop);
   const detourGeometry = useDetourGeometry(detourRouteId, stop);
 
   const fit = describePlaceFit(place, detour?.block ? detour : stop, rig);
   const offRoute = formatDistance(stop.offRouteMi, units, 1);
-  const exitNumber = detour?.exitNumber ?? waypoint?.exitNumber;
-  const exitLabel = formatExit(exitNumber);
+  const exitLabel = formatExit(detour?.exitNumber ?? waypoint?.exitNumber);
   const routeBadges: PlaceBadge[] = exitLabel === null ? [] : [{ label: exitLabel, icon: 'arrow-top-right' }];
   if (isMeasured(detour)) {
-    routeBadges.push({ label: t('places.detour.fuel', formatDetour(detour, units)), icon: 'map-marker-path' });
+    routeBadges.push({
+      label: t('places.detour.distanceAndDuration', formatDetour(detour, units)),
+      icon: 'map-marker-path',
+    });
   } else if (hasDetourFailed) {
     routeBadges.push({ label: t('places.detour.unavailable'), icon: 'map-marker-path', color: 'textSecondary' });
   }
@@ -55,12 +58,14 @@ export function RouteStopDetail({ trip, rig, stop, category }: RouteStopDetailPr
       approach={{ stop, route, detourGeometry }}
       routeBadges={routeBadges}
       footer={
-        <RouteStopActions
-          tripId={trip.id}
-          addition={{ stop, category, exitNumber }}
-          waypoint={waypoint}
-          isBlocked={fit.status === 'blocked'}
-        />
+        sourceRouteId !== null && (
+          <RouteStopActions
+            source={{ tripId: trip.id, routeId: sourceRouteId, category }}
+            stop={stop}
+            waypoint={waypoint}
+            isBlocked={fit.status === 'blocked'}
+          />
+        )
       }
     >
       {isRouteStale(trip, rig) && (

@@ -8,7 +8,7 @@ import {
   formatWeight,
 } from '../../../shared/format/dimensions';
 
-const VALUE_FORMATTERS = { length: formatLength, height: formatInches, weight: formatWeight };
+const VALUE_FORMATTERS = { length: formatLength, height: formatInches, width: formatInches, weight: formatWeight };
 
 export interface PlaceFit {
   status: 'fits' | 'unknown' | 'blocked';
@@ -23,7 +23,7 @@ interface ServerFitCheck {
 }
 
 interface ListedRestriction {
-  kind: 'length' | 'height' | 'weight';
+  kind: keyof typeof VALUE_FORMATTERS;
   value: number;
   rigValue: number;
 }
@@ -57,6 +57,7 @@ function listRestrictions(place: PlaceSummary, rig: Rig): ListedRestriction[] {
   return [
     { kind: 'length', value: place.maxLengthFt, rigValue: rig.lengthFt },
     { kind: 'height', value: place.maxHeightIn, rigValue: rig.heightIn },
+    { kind: 'width', value: place.maxWidthIn, rigValue: rig.widthIn },
     { kind: 'weight', value: place.maxWeightLb, rigValue: rig.weightLb },
   ].filter((restriction): restriction is ListedRestriction => typeof restriction.value === 'number');
 }

@@ -4,10 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import type { DailyDrivingMaximum, UnitSystem } from '../../../shared/api/types';
 import { AppText } from '../../../shared/components/AppText';
 import { IconButton } from '../../../shared/components/IconButton';
-import { formatDistance, formatDuration } from '../../../shared/format/travel';
-import { MINUTES_PER_HOUR } from '../../../shared/format/units';
 import { sizes } from '../../../shared/theme';
-import { getDefaultMaximum, stepMaximum } from '../utils/dailyMaximum';
+import { formatDrivingAmount, getDefaultMaximum, stepMaximum } from '../utils/dailyMaximum';
 import { Segment, SegmentedControl } from './SegmentedControl';
 
 interface DailyMaximumStepperProps {
@@ -57,9 +55,7 @@ export function DailyMaximumStepper({ maximum, units, onChange }: DailyMaximumSt
         {renderStepButton(-1)}
         <View accessible aria-live="polite" style={styles.value}>
           <AppText variant="title" align="center">
-            {maximum.unit === 'hours'
-              ? formatDuration(maximum.value * MINUTES_PER_HOUR)
-              : formatDistance(maximum.value, units)}
+            {formatDrivingAmount(maximum, units)}
           </AppText>
           <AppText variant="label" color="textSecondary" align="center">
             {t('stops.planner.maximum.caption')}

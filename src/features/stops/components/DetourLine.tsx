@@ -4,9 +4,10 @@ import type { Detour, StopCategory, UnitSystem } from '../../../shared/api/types
 import { AppText } from '../../../shared/components/AppText';
 import { Icon } from '../../../shared/components/Icon';
 import { typography } from '../../../shared/theme';
-import { useFontScale, useIsLargeText } from '../../places/hooks/useFontScale';
+import { useFontScale } from '../../places/hooks/useFontScale';
 import { formatDetour, formatExit, isLongDetour, isMeasured } from '../../places/utils/detourSummary';
 import { FACT_SEPARATOR } from '../../places/utils/joinFacts';
+import { isCampsite } from '../../places/utils/placeType';
 import type { ListedStop } from '../utils/listedStops';
 
 interface DetourLineProps {
@@ -15,33 +16,46 @@ interface DetourLineProps {
   /** Undefined while it loads, and null when it failed to. */
   detour: Detour | null | undefined;
   units: UnitSystem;
+  /** Keeps the row's height constant while the detour loads. */
+  reservedLineCount: number;
 }
 
-function describeDetour({ stop, category, detour, units }: DetourLineProps): { text?: string; isWarning?: boolean } {
-  if (stop.waypoint) {
-    return { text: t('places.detour.none') };
+interface DetourText {
+  prefix: string | null;
+  text?: string;
+  isWarning?: boolean;
+}
+
+function describeDetour({ stop, category, detour, units }: DetourLineProps): DetourText {
+  const { place, waypoint } = stop;
+  const areHookupsKnown = place.hookups !== 'unknown';
+  const showsHookups = category === 'overnight' && (areHookupsKnown || isCampsite(place));
+  const prefix = showsHookups ? t(`places.hookups.${place.hookups}`) : formatExit((waypoint ?? detour)?.exitNumber);
+  if (waypoint) {
+    return { prefix, text: t('places.detour.none') };
   }
   if (detour === undefined) {
-    return {};
+    return { prefix };
+  }
+  if (detour?.block) {
+    return { prefix: null, text: t('places.fit.blocked'), isWarning: true };
   }
   if (!isMeasured(detour)) {
-    return detour?.block
-      ? { text: t('places.fit.blocked'), isWarning: true }
-      : { text: t('places.detour.unavailable') };
+    return { prefix, text: t('places.detour.unavailable') };
   }
-  return isLongDetour(detour, stop, category)
-    ? { text: t(`places.detour.long.${category}`, formatDetour(detour, units)), isWarning: true }
-    : { text: t(`places.detour.${category}`, formatDetour(detour, units)) };
+  const values = formatDetour(detour, units);
+  if (isLongDetour(detour, stop, category)) {
+    // The warning needs the width that "Hookups not listed" would take.
+    const knownPrefix = showsHookups && !areHookupsKnown ? null : prefix;
+    return { prefix: knownPrefix, text: t('places.detour.long', values), isWarning: true };
+  }
+  return { prefix, text: t(showsHookups ? 'places.detour.distance' : 'places.detour.distanceAndDuration', values) };
 }
 
-/** The exit or hookups, then the detour. Its height is reserved while the detour loads. */
+/** The hookups of a campsite or the exit of any other stop, then the detour. */
 export function DetourLine(props: DetourLineProps): ReactElement {
-  const { stop, category, detour } = props;
-  const lineCount = useIsLargeText() ? 2 : 1;
-  const minHeight = typography.body.lineHeight * useFontScale() * lineCount;
-  const prefix =
-    category === 'fuel' ? formatExit((stop.waypoint ?? detour)?.exitNumber) : t(`places.hookups.${stop.place.hookups}`);
-  const { text, isWarning } = describeDetour(props);
+  const minHeight = typography.body.lineHeight * useFontScale() * props.reservedLineCount;
+  const { prefix, text, isWarning } = describeDetour(props);
   return (
     <AppText color="textSecondary" style={{ minHeight }}>
       {prefix}

@@ -1,11 +1,8 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { StopCategory } from '../../../shared/api/types';
-import { AppText } from '../../../shared/components/AppText';
+import type { DailyDrivingMaximum, StopCategory } from '../../../shared/api/types';
 import { Banner } from '../../../shared/components/Banner';
-import { Button } from '../../../shared/components/Button';
-import { Icon } from '../../../shared/components/Icon';
 import { ListRow } from '../../../shared/components/ListRow';
 import { formatDistance, formatDuration } from '../../../shared/format/travel';
 import { MINUTES_PER_HOUR } from '../../../shared/format/units';
@@ -13,18 +10,18 @@ import { spacing } from '../../../shared/theme';
 import { joinFacts } from '../../places/utils/joinFacts';
 import type { PlannedTrip } from '../hooks/useRouteStops';
 import type { PlanInterval } from '../planning/planStops';
+import { formatDrivingAmount } from '../utils/dailyMaximum';
 import { buildHourScale } from '../utils/routeScale';
 import { SectionHeader } from './ListDividers';
-import { StopRowLayout } from './StopRowLayout';
 
 interface PlanIntervalViewProps extends PlannedTrip {
   interval: PlanInterval;
+  /** The unit of `interval.excessLength`. */
+  excessUnit: DailyDrivingMaximum['unit'];
   dayNumber: number;
   category: StopCategory;
-  deselectedKeys: readonly string[];
-  skippedKeys: readonly string[];
-  onToggle: (key: string) => void;
-  onSkip: (key: string) => void;
+  /** The row of the suggested stop, if any. */
+  children: ReactNode;
 }
 
 /** One day or one tank of a plan, and the stop at which it ends. */
@@ -32,19 +29,17 @@ export function PlanIntervalView({
   route,
   rig,
   interval,
+  excessUnit,
   dayNumber,
   category,
-  deselectedKeys,
-  skippedKeys,
-  onToggle,
-  onSkip,
+  children,
 }: PlanIntervalViewProps): ReactElement {
   const { t } = useTranslation();
-  const { startMile, endMile, suggestion, waypoint } = interval;
+  const { startMile, endMile, excessLength, waypoint } = interval;
   const { getPosition } = buildHourScale(route);
   const distance = formatDistance(endMile - startMile, rig.units);
   const duration = formatDuration((getPosition(endMile) - getPosition(startMile)) * MINUTES_PER_HOUR);
-  const isChecked = suggestion !== undefined && !deselectedKeys.includes(suggestion.key);
+  const excess = formatDrivingAmount({ unit: excessUnit, value: excessLength }, rig.units);
   return (
     <View>
       {category === 'fuel' ? (
@@ -52,47 +47,16 @@ export function PlanIntervalView({
       ) : (
         <SectionHeader title={t('stops.planner.day', { dayNumber })} detail={joinFacts([distance, duration])} />
       )}
-      {interval.isOverlong && (
+      {excessLength > 0 && (
         <View style={styles.warning}>
           <Banner
             tone="warning"
             title={t(`stops.planner.noStop.${category}`)}
-            message={t(`stops.planner.noStopMessage.${category}`)}
+            message={t(`stops.planner.noStopMessage.${category}`, { excess })}
           />
         </View>
       )}
-      {suggestion && (
-        <StopRowLayout
-          role="checkbox"
-          aria-checked={isChecked}
-          stop={suggestion}
-          category={category}
-          rig={rig}
-          detour={interval.detour}
-          tile={
-            <Icon
-              name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
-              size={36}
-              color={isChecked ? 'accent' : 'textSecondary'}
-            />
-          }
-          action={
-            skippedKeys.includes(suggestion.key) ? (
-              <AppText variant="label" color="textSecondary" style={styles.noAlternative}>
-                {t('stops.planner.noAlternative')}
-              </AppText>
-            ) : (
-              <Button
-                variant="outlined"
-                label={t('stops.planner.skip')}
-                accessibilityLabel={t('stops.planner.skipLabel', { name: suggestion.place.name })}
-                onPress={() => onSkip(suggestion.key)}
-              />
-            )
-          }
-          onPress={() => onToggle(suggestion.key)}
-        />
-      )}
+      {children}
       {waypoint?.kind === 'destination' && (
         <ListRow
           icon="flag-checkered"
@@ -108,7 +72,4 @@ export function PlanIntervalView({
   );
 }
 
-const styles = StyleSheet.create({
-  warning: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
-  noAlternative: { paddingVertical: 14 },
-});
+const styles = StyleSheet.create({ warning: { paddingHorizontal: spacing.md, paddingTop: spacing.sm } });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -13,14 +14,16 @@ import { getUsableRangeMi } from '../../../shared/trip/fuelGaps';
 import { updateTrip } from '../../../store/trips/tripStore';
 import { addStops } from '../../places/api/stopEdits';
 import { ConnectionHint } from '../../places/components/ConnectionHint';
+import { useOpenStop } from '../hooks/useOpenStop';
 import type { PlannedTrip } from '../hooks/useRouteStops';
 import { useStopPlan } from '../hooks/useStopPlan';
 import type { StopTab } from '../hooks/useStopTab';
-import { listRemainingWaypoints } from '../planning/planStops';
+import { listRemainingWaypoints, type PlanInterval } from '../planning/planStops';
 import { getDefaultMaximum } from '../utils/dailyMaximum';
 import { DailyMaximumStepper } from './DailyMaximumStepper';
 import { PlanIntervalView } from './PlanIntervalView';
 import { ListStatusNotice, NoticeFrame, StaleRouteNotice } from './StopNotices';
+import { SuggestionRow } from './SuggestionRow';
 
 /** Fills the sheet to its maximum height, so that the stepper stays under the finger while the plan changes. */
 const MIN_PLAN_HEIGHT_RATIO = 0.56;
@@ -34,9 +37,12 @@ interface PlannerSheetProps {
 /** "Plan my nights" or "Plan my fuel": suggestions to review, added with one re-plan. */
 export function PlannerSheet({ plannedTrip, tab, onClose }: PlannerSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { trip, rig } = plannedTrip;
+  const { trip, route, rig } = plannedTrip;
   const { category, waypoints } = tab;
   const isOffline = useIsOffline();
+  // A modal would cover Place Detail. Hiding it instead of closing it keeps the driver's choices.
+  const isFocused = useIsFocused();
+  const openStop = useOpenStop(trip.id, category);
   const minHeight = useWindowDimensions().height * MIN_PLAN_HEIGHT_RATIO;
   const [maximum, setMaximum] = useState(trip.dailyDrivingMaximum ?? getDefaultMaximum('hours', rig.units));
   const [skippedKeys, setSkippedKeys] = useState<string[]>([]);
@@ -46,10 +52,10 @@ export function PlannerSheet({ plannedTrip, tab, onClose }: PlannerSheetProps): 
 
   const [start] = listRemainingWaypoints(waypoints);
   const pastNightCount = waypoints.filter(({ kind, order }) => kind === 'overnight' && order <= start.order).length;
-  const hasSuggestions = intervals?.some(({ suggestion }) => suggestion);
-  const additions = (intervals ?? []).flatMap(({ suggestion: stop, detour }) =>
-    stop && !deselectedKeys.includes(stop.key) ? { stop, category, exitNumber: detour?.exitNumber } : [],
-  );
+  const suggestions = intervals?.flatMap(({ suggestion }) => suggestion ?? []) ?? [];
+  const hasSuggestions = suggestions.length > 0;
+  const additions = suggestions.filter(({ key }) => !deselectedKeys.includes(key));
+  const coverage = intervals?.length === 1 ? 'nonstop' : 'covered';
 
   const saveAndClose = (): void => {
     if (category === 'overnight' && maximum !== trip.dailyDrivingMaximum) {
@@ -59,11 +65,26 @@ export function PlannerSheet({ plannedTrip, tab, onClose }: PlannerSheetProps): 
   };
   const addSuggestions = async (): Promise<void> => {
     setIsAdding(true);
-    await addStops(trip.id, additions);
+    await addStops({ tripId: trip.id, routeId: route.routeId, category }, additions);
     saveAndClose();
   };
   const toggleSuggestion = (key: string): void =>
     setDeselectedKeys((keys) => (keys.includes(key) ? keys.filter((other) => other !== key) : [...keys, key]));
+
+  const renderSuggestion = ({ suggestion, detour }: PlanInterval): ReactElement | undefined =>
+    suggestion && (
+      <SuggestionRow
+        stop={suggestion}
+        category={category}
+        rig={rig}
+        detour={detour}
+        isChecked={additions.includes(suggestion)}
+        hasAlternative={isUpdating || !skippedKeys.includes(suggestion.key)}
+        onPress={() => openStop(suggestion)}
+        onToggle={() => toggleSuggestion(suggestion.key)}
+        onSkip={() => setSkippedKeys([...skippedKeys, suggestion.key])}
+      />
+    );
 
   const footer = hasSuggestions ? (
     <>
@@ -80,7 +101,12 @@ export function PlannerSheet({ plannedTrip, tab, onClose }: PlannerSheetProps): 
   );
 
   return (
-    <ModalSheet isVisible title={t(`stops.planner.title.${category}`)} footer={footer} onClose={saveAndClose}>
+    <ModalSheet
+      isVisible={isFocused}
+      title={t(`stops.planner.title.${category}`)}
+      footer={footer}
+      onClose={saveAndClose}
+    >
       {category === 'overnight' ? (
         <DailyMaximumStepper maximum={maximum} units={rig.units} onChange={setMaximum} />
       ) : (
@@ -96,12 +122,12 @@ export function PlannerSheet({ plannedTrip, tab, onClose }: PlannerSheetProps): 
         <StaleRouteNotice {...plannedTrip} />
         <ListStatusNotice tab={tab} />
         {intervals === undefined && !tab.error && <ShimmerRows />}
-        {!hasSuggestions && intervals?.every(({ isOverlong }) => !isOverlong) && (
+        {!hasSuggestions && intervals?.every(({ excessLength }) => excessLength === 0) && (
           <NoticeFrame>
             <Banner
               tone="success"
-              title={t(`stops.planner.covered.${category}`)}
-              message={t(`stops.planner.coveredMessage.${category}`)}
+              title={t(`stops.planner.${coverage}.${category}.title`)}
+              message={t(`stops.planner.${coverage}.${category}.message`)}
             />
           </NoticeFrame>
         )}
@@ -112,11 +138,10 @@ export function PlannerSheet({ plannedTrip, tab, onClose }: PlannerSheetProps): 
             interval={interval}
             dayNumber={pastNightCount + index + 1}
             category={category}
-            deselectedKeys={deselectedKeys}
-            skippedKeys={isUpdating ? [] : skippedKeys}
-            onToggle={toggleSuggestion}
-            onSkip={(key) => setSkippedKeys([...skippedKeys, key])}
-          />
+            excessUnit={category === 'fuel' ? 'miles' : maximum.unit}
+          >
+            {renderSuggestion(interval)}
+          </PlanIntervalView>
         ))}
       </View>
     </ModalSheet>

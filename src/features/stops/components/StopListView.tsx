@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
   useCallback,
@@ -18,6 +17,7 @@ import { sizes, spacing } from '../../../shared/theme';
 import { removeStop } from '../../places/api/stopEdits';
 import { BlockedPlaceRow, BlockedSummaryRow } from '../../places/components/BlockedRows';
 import { describePlaceFit } from '../../places/utils/placeFit';
+import { useOpenStop } from '../hooks/useOpenStop';
 import type { PlannedTrip } from '../hooks/useRouteStops';
 import { useScrollSelection } from '../hooks/useScrollSelection';
 import type { StopTab } from '../hooks/useStopTab';
@@ -44,7 +44,6 @@ const getItemType = ({ type }: ListItem): string => type;
 
 export function StopListView({ trip, rig, tab, dayEnds, header, bottomInset }: StopListViewProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { category, stops, allStops, gaps, selectStop } = tab;
   const { routeId, distanceMi } = tab.listRoute;
   const { units } = rig;
@@ -78,14 +77,13 @@ export function StopListView({ trip, rig, tab, dayEnds, header, bottomInset }: S
     }
   }, [areBlockedStopsShown]);
 
-  const openStop = useCallback(
+  const openStop = useOpenStop(tripId, category);
+  const selectAndOpenStop = useCallback(
     (stop: ListedStop) => {
-      if (stop.fits) {
-        selectStop(stop);
-      }
-      navigation.navigate('PlaceDetail', { source: 'route', tripId, category, stop });
+      selectStop(stop);
+      openStop(stop);
     },
-    [navigation, tripId, category, selectStop],
+    [openStop, selectStop],
   );
 
   const confirmRemoval = (): void => {
@@ -119,7 +117,7 @@ export function StopListView({ trip, rig, tab, dayEnds, header, bottomInset }: S
             category={category}
             rig={rig}
             isSelected={item.key === tab.selectedStop?.key}
-            onOpen={openStop}
+            onOpen={selectAndOpenStop}
             onRemove={setStopToRemove}
           />
         );

@@ -1,35 +1,39 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Detour, Rig, StopCategory } from '../../../shared/api/types';
 import { AppText } from '../../../shared/components/AppText';
 import { formatDistance, formatRouteMile } from '../../../shared/format/travel';
-import { sizes, spacing } from '../../../shared/theme';
+import { spacing } from '../../../shared/theme';
 import { BadgeList, WeatherBadgeList } from '../../places/components/PlaceBadges';
 import { PlaceRow } from '../../places/components/PlaceRow';
-import { PlaceTile } from '../../places/components/PlaceTile';
-import { useIsLargeText } from '../../places/hooks/useFontScale';
+import { useFontScale } from '../../places/hooks/useFontScale';
 import { FACT_SEPARATOR } from '../../places/utils/joinFacts';
-import { listFuelBadges, listOvernightBadges } from '../../places/utils/placeBadges';
+import { listFuelBadges, listOvernightBadges, type PlaceBadge } from '../../places/utils/placeBadges';
 import { getPlaceType } from '../../places/utils/placeType';
 import type { ListedStop } from '../utils/listedStops';
 import { DetourLine } from './DetourLine';
+import { useRowActionSize } from './RowAction';
 
-/** The width that the action takes from the row's last block at normal text size. */
-const ACTION_CLEARANCE = 84;
+// Widths in points, divided by the font scale.
+/** With less room than this beside it, the action moves to a line of its own. */
+const MIN_WIDTH_BESIDE_ACTION = 120;
+/** The screen width from which the detour fits on one line. */
+const MIN_SCREEN_WIDTHS = { aboveAction: 330, besideAction: 385 };
 
-interface StopRowLayoutProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
+interface StopRowLayoutProps {
   stop: ListedStop;
   category: StopCategory;
   rig: Rig;
   /** Undefined while it loads, and null when it failed to. */
   detour: Detour | null | undefined;
+  tile: ReactElement;
+  /** Shown after the place's own badges. */
+  extraBadges?: PlaceBadge[];
   isSelected?: boolean;
   onPress: () => void;
-  /** Replaces the place's tile. */
-  tile?: ReactElement;
-  /** Shown at the bottom right. It is a sibling of the row, since a screen reader cannot reach a nested button. */
-  action: ReactElement;
+  /** Controls positioned over the row. They are its siblings, since a screen reader cannot reach a nested button. */
+  children: ReactNode;
 }
 
 export function StopRowLayout({
@@ -38,20 +42,26 @@ export function StopRowLayout({
   rig,
   detour,
   tile,
-  action,
+  extraBadges = [],
+  children,
   ...rowProps
 }: StopRowLayoutProps): ReactElement {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
+  const fontScale = useFontScale();
+  const screenWidth = useWindowDimensions().width / fontScale;
+  const actionSize = useRowActionSize();
   const { place, side } = stop;
   const isFuel = category === 'fuel';
-  const badges = isFuel ? listFuelBadges(place, rig.fuelType) : listOvernightBadges(place);
+  const badges = [...(isFuel ? listFuelBadges(place, rig.fuelType) : listOvernightBadges(place)), ...extraBadges];
   const hasBadges = !isFuel || badges.length > 0;
-  const detourLine = <DetourLine stop={stop} category={category} detour={detour} units={rig.units} />;
+  const lineCount = screenWidth < MIN_SCREEN_WIDTHS[hasBadges ? 'aboveAction' : 'besideAction'] ? 2 : 1;
+  const detourLine = (
+    <DetourLine stop={stop} category={category} detour={detour} units={rig.units} reservedLineCount={lineCount} />
+  );
   const badgeList = isFuel ? <BadgeList badges={badges} /> : <WeatherBadgeList placeId={place.id} badges={badges} />;
   const leading = (
     <>
-      {tile ?? <PlaceTile place={place} category={category} side={isFuel ? side : undefined} />}
+      {tile}
       <AppText variant="label" color="textSecondary" align="center">
         {formatRouteMile(stop.routeMile, rig.units)}
       </AppText>
@@ -67,18 +77,20 @@ export function StopRowLayout({
           {isFuel && <AppText variant="bodyStrong">{t(`places.sides.${side}`)}</AppText>}
         </AppText>
         {hasBadges && detourLine}
-        <View style={[isLargeText ? styles.aboveAction : styles.besideAction, hasBadges && styles.badges]}>
-          {hasBadges ? badgeList : detourLine}
+        <View style={[styles.lastLine, hasBadges && styles.badgeLine]}>
+          <View style={[styles.besideAction, { flexBasis: MIN_WIDTH_BESIDE_ACTION * fontScale }]}>
+            {hasBadges ? badgeList : detourLine}
+          </View>
+          <View style={actionSize} />
         </View>
       </PlaceRow>
-      <View style={styles.action}>{action}</View>
+      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  besideAction: { minHeight: sizes.target, marginRight: ACTION_CLEARANCE },
-  aboveAction: { marginBottom: sizes.button + spacing.xs },
-  badges: { justifyContent: 'center', paddingTop: spacing.xs },
-  action: { position: 'absolute', right: spacing.md, bottom: spacing.sm },
+  lastLine: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, paddingRight: spacing.sm },
+  badgeLine: { alignItems: 'center', paddingTop: 2 },
+  besideAction: { flexGrow: 1 },
 });

@@ -1,6 +1,9 @@
-import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { PlaceSummary, Route } from '../../../shared/api/types';
-import { containsCoordinate } from '../../../shared/geometry/bounds';
+import { IconButton } from '../../../shared/components/IconButton';
+import { containsCoordinate, type Bounds } from '../../../shared/geometry/bounds';
 import { getRouteLine } from '../../../shared/geometry/routeLine';
 import { useDebouncedValue } from '../../../shared/hooks/useDebouncedValue';
 import { AppMap } from '../../../shared/map/AppMap';
@@ -8,6 +11,7 @@ import { MapPin } from '../../../shared/map/MapPin';
 import { buildRouteLines } from '../../../shared/map/routeLines';
 import { buildWaypointMarker } from '../../../shared/map/WaypointPin';
 import type { EdgeInsets, MapHandle, MapMarker, MapViewport } from '../../../shared/services/map';
+import { spacing } from '../../../shared/theme';
 import { isEndpoint } from '../../../shared/trip/waypoints';
 import { usePlaceMarkers } from '../../places/hooks/usePlaceMarkers';
 import type { StopTab } from '../hooks/useStopTab';
@@ -17,6 +21,10 @@ const PAN_DEBOUNCE_MS = 150;
 /** Smaller than a cluster, so that one under it stays visible. */
 const ADDED_PIN_SIZE = 20;
 const ADDED_PIN_Z_INDEX = 3;
+
+function containsBounds(outer: Bounds, { south, west, north, east }: Bounds): boolean {
+  return containsCoordinate(outer, { lat: south, lon: west }) && containsCoordinate(outer, { lat: north, lon: east });
+}
 
 function buildWaypointMarkers({ waypoints, stops, revealStop }: StopTab): MapMarker[] {
   const addedStops = stops.filter((stop) => stop.waypoint);
@@ -39,6 +47,7 @@ interface StopsMapProps {
 }
 
 export function StopsMap({ route, tab, padding, onPinPress }: StopsMapProps): ReactElement {
+  const { t } = useTranslation();
   const { category, stops, gaps, selectedStop, revealStop } = tab;
   const mapRef = useRef<MapHandle>(null);
   const [viewport, setViewport] = useState<MapViewport | null>(null);
@@ -46,14 +55,10 @@ export function StopsMap({ route, tab, padding, onPinPress }: StopsMapProps): Re
   const places = useMemo(() => [...new Map(stops.map(({ place }) => [place.id, place])).values()], [stops]);
 
   // Pressing the pin of a place that the route passes twice alternates between its passes.
-  const selectNextPass = useCallback(
-    (place: PlaceSummary) => {
-      const passes = stops.filter((stop) => stop.place.id === place.id);
-      revealStop(passes[(passes.findIndex((pass) => pass === selectedStop) + 1) % passes.length]);
-      onPinPress();
-    },
-    [stops, selectedStop, revealStop, onPinPress],
-  );
+  const selectNextPass = (place: PlaceSummary): void => {
+    const passes = stops.filter((stop) => stop.place.id === place.id);
+    revealStop(passes[(passes.findIndex((pass) => pass === selectedStop) + 1) % passes.length]);
+  };
   const selectedPlaceId = selectedStop?.place.id ?? null;
   const placeMarkers = usePlaceMarkers({
     places,
@@ -61,7 +66,11 @@ export function StopsMap({ route, tab, padding, onPinPress }: StopsMapProps): Re
     viewport,
     selectedPlaceId,
     mapRef,
-    onPlacePress: selectNextPass,
+    onPlacePress: (place) => {
+      selectNextPass(place);
+      onPinPress();
+    },
+    onClusterPress: selectNextPass,
   });
 
   const panToHiddenPin = useEffectEvent(() => {
@@ -72,14 +81,29 @@ export function StopsMap({ route, tab, padding, onPinPress }: StopsMapProps): Re
   const restingPlaceId = useDebouncedValue(selectedPlaceId, PAN_DEBOUNCE_MS);
   useEffect(() => panToHiddenPin(), [restingPlaceId]);
 
+  const routeBounds = getRouteLine(route).bounds;
   return (
-    <AppMap
-      ref={mapRef}
-      initialBounds={getRouteLine(route).bounds}
-      padding={padding}
-      lines={lines}
-      markers={[...buildWaypointMarkers(tab), ...placeMarkers]}
-      onViewportChange={setViewport}
-    />
+    <>
+      <AppMap
+        ref={mapRef}
+        initialBounds={routeBounds}
+        padding={padding}
+        lines={lines}
+        markers={[...buildWaypointMarkers(tab), ...placeMarkers]}
+        onViewportChange={setViewport}
+      />
+      {viewport && !containsBounds(viewport.bounds, routeBounds) && (
+        <View style={[styles.showRoute, { top: padding.top }]}>
+          <IconButton
+            icon="arrow-expand-all"
+            fill="overlay"
+            accessibilityLabel={t('stops.showRoute')}
+            onPress={() => mapRef.current?.fitBounds(routeBounds)}
+          />
+        </View>
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({ showRoute: { position: 'absolute', right: spacing.md, marginTop: spacing.sm } });

@@ -99,15 +99,15 @@ test('a fuel gap is crossed between the stations at its ends, and is marked over
   const stops = [60, 100, 350, 400].map((mile) => buildStation(mile));
 
   expect(planFuel(buildPlanInput('fuel', 500, stops), DIESEL_RIG)).toMatchObject([
-    { startMile: 0, endMile: 100, isOverlong: false },
-    { startMile: 100, endMile: 350, isOverlong: true },
-    { startMile: 350, endMile: 500, isOverlong: false },
+    { startMile: 0, endMile: 100, excessLength: 0 },
+    { startMile: 100, endMile: 350, excessLength: 50 },
+    { startMile: 350, endMile: 500, excessLength: 0 },
   ]);
 });
 
 test('a route with no stations is one overlong interval', () => {
   expect(planFuel(buildPlanInput('fuel', 300, []), DIESEL_RIG)).toMatchObject([
-    { startMile: 0, endMile: 300, isOverlong: true },
+    { startMile: 0, endMile: 300, excessLength: 100 },
   ]);
 });
 
@@ -190,7 +190,7 @@ describe('on random routes', () => {
 
   test('an interval is overlong exactly when a brute-force search finds no feasible plan', async () => {
     for (const { seed, minStopCount, buildPlan } of cases) {
-      const hasOverlongInterval = (await buildPlan()).some(({ isOverlong }) => isOverlong);
+      const hasOverlongInterval = (await buildPlan()).some(({ excessLength }) => excessLength > 0);
 
       expect({ seed, hasOverlongInterval }).toEqual({ seed, hasOverlongInterval: minStopCount === Infinity });
     }

@@ -1,4 +1,4 @@
-import type { Rig, Stop } from '../../../shared/api/types';
+import type { PlaceSummary, Rig, Stop } from '../../../shared/api/types';
 import { canRefuelAt, getUsableRangeMi } from '../../../shared/trip/fuelGaps';
 import { MILE_SCALE } from '../utils/routeScale';
 import { planStops, type DetourChecks, type PlanInput, type PlanInterval } from './planStops';
@@ -13,6 +13,11 @@ const ORDINARY_STATION_COST = 20;
 const UNCONFIRMED_DIESEL_COST = 6;
 const LEFT_SIDE_COST = 2;
 const FULL_TANK_COST = 8;
+
+/** Whether a long rig has no evidence of room at the pumps. */
+export function mayBeTooTight({ isTruckStop, maxLengthFt }: PlaceSummary, rig: Rig): boolean {
+  return rig.lengthFt >= LONG_RIG_LENGTH_FT && !isTruckStop && !maxLengthFt;
+}
 
 function getStationCost({ place, side }: Stop, rig: Rig): number {
   const isDiesel = rig.fuelType === 'diesel';
@@ -30,6 +35,9 @@ export function planFuel(input: PlanInput & DetourChecks, rig: Rig): PlanInterva
   return planStops(input, {
     category: 'fuel',
     scale: MILE_SCALE,
+    // A detour can fall entirely before or after its station.
+    detourShare: 1,
+    minEdgeLength: 0,
     maxEdgeLength: getUsableRangeMi(rig),
     gapTolerance: GAP_TOLERANCE_MI,
     isCandidate: (stop) => canRefuelAt(stop, rig),

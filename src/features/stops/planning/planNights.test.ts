@@ -1,6 +1,7 @@
 import type { DailyDrivingMaximum, Stop } from '../../../shared/api/types';
 import { buildRoute } from '../../../testing/builders';
 import {
+  buildDetour,
   buildLocatedWaypoint,
   buildPark,
   buildPlanInput,
@@ -9,11 +10,11 @@ import {
   listSuggestedMiles,
 } from '../testing/stopBuilders';
 import { planNights } from './planNights';
-import type { PlanInput } from './planStops';
+import type { DetourChecks, PlanInput } from './planStops';
 
 const MAXIMUM: DailyDrivingMaximum = { unit: 'miles', value: 200 };
 
-function buildPlan(distanceMi: number, stops: Stop[], overrides: Partial<PlanInput> = {}) {
+function buildPlan(distanceMi: number, stops: Stop[], overrides: Partial<PlanInput & DetourChecks> = {}) {
   return planNights(buildPlanInput('overnight', distanceMi, stops, overrides), buildStraightRoute(distanceMi), MAXIMUM);
 }
 
@@ -66,13 +67,31 @@ test('a fuel waypoint does not end a day', () => {
 
 test('a day with no stop in reach ends at the next one, and is marked overlong', () => {
   expect(buildPlan(400, buildParks([260]))).toMatchObject([
-    { endMile: 260, isOverlong: true },
-    { endMile: 400, isOverlong: false },
+    { endMile: 260, excessLength: 60 },
+    { endMile: 400, excessLength: 0 },
   ]);
 });
 
+test('a day runs slightly over instead of following a very short first day', () => {
+  expect(buildPlan(400, buildParks([6, 30, 203]))).toMatchObject([
+    { endMile: 203, excessLength: 3 },
+    { endMile: 400, excessLength: 0 },
+  ]);
+});
+
+test('the last night is not just before the destination', () => {
+  expect(listSuggestedMiles(buildPlan(205, buildParks([150, 198])))).toEqual([150]);
+});
+
+test('half of a detour counts toward the day that ends at its stop', () => {
+  const park = buildPark(198);
+  const detours = new Map([['park-198#1', buildDetour(park, { detourMi: 6 })]]);
+
+  expect(buildPlan(300, [park], { detours })[0].excessLength).toBe(1);
+});
+
 test('a route with no stops is one overlong day', () => {
-  expect(buildPlan(400, [])).toMatchObject([{ startMile: 0, endMile: 400, isOverlong: true }]);
+  expect(buildPlan(400, [])).toMatchObject([{ startMile: 0, endMile: 400, excessLength: 200 }]);
 });
 
 test('a maximum in hours follows the speed of each part of the route', () => {

@@ -4,6 +4,8 @@ import { OVERNIGHT_TOLERANCE_RATIO } from '../utils/dayEnds';
 import { buildDayScale } from '../utils/routeScale';
 import { planStops, type DetourChecks, type PlanInput, type PlanInterval } from './planStops';
 
+/** A day runs over the maximum rather than being split into one shorter than this share of it. */
+const MIN_DAY_RATIO = 0.2;
 /** Where a day must run over, no extra night is suggested just to shorten it by this share of a day. */
 const GAP_TOLERANCE_RATIO = 0.25;
 
@@ -45,6 +47,8 @@ export function planNights(
   return planStops(input, {
     category: 'overnight',
     scale: buildDayScale(route, maximum),
+    detourShare: 0.5,
+    minEdgeLength: maximum.value * MIN_DAY_RATIO,
     maxEdgeLength: maximum.value,
     gapTolerance: maximum.value * GAP_TOLERANCE_RATIO,
     isCandidate: ({ fits }) => fits,

@@ -36,6 +36,8 @@ export interface DetourChecks {
 interface PlanRules extends PathRules {
   category: StopCategory;
   scale: RouteScale;
+  /** The share of a stop's detour that counts toward each of its two intervals. */
+  detourShare: number;
   isCandidate: (stop: ListedStop) => boolean;
   /** Whether a waypoint of the trip already is a stop of this category. */
   isExistingStop: (waypoint: LocatedWaypoint) => boolean;
@@ -45,7 +47,12 @@ interface PlanRules extends PathRules {
 }
 
 /** The drive to a suggested stop, or to an existing stop or the destination. */
-export type PlanInterval = { startMile: number; endMile: number; isOverlong: boolean } & (
+export type PlanInterval = {
+  startMile: number;
+  endMile: number;
+  /** The length above the maximum, in the maximum's unit, or 0. */
+  excessLength: number;
+} & (
   | { suggestion: ListedStop; detour: Detour | null; waypoint?: undefined }
   | { suggestion?: undefined; detour?: undefined; waypoint: LocatedWaypoint }
 );
@@ -66,7 +73,7 @@ function buildStopNode(stop: ListedStop, input: PlanInput & DetourChecks, rules:
   return {
     position: rules.scale.getPosition(stop.routeMile),
     // A lower bound until checked, so that an estimate never rules out the plan with the fewest stops.
-    detour: isUnchecked ? 0 : rules.scale.measureDetour(detour),
+    extraLength: isUnchecked ? 0 : rules.scale.measureDetour(detour) * rules.detourShare,
     cost:
       STOP_COST +
       rules.getStopCost(stop) +
@@ -91,20 +98,16 @@ export function planStops(input: PlanInput & DetourChecks, rules: PlanRules): Pl
 
   return fixedWaypoints.slice(1).flatMap((end, index) => {
     const start = fixedWaypoints[index];
-    const startPosition = getPosition(start.routeMile);
     const tolerance = rules.isExistingStop(end) ? rules.existingStopTolerance : 0;
-    const endPosition = Math.max(startPosition, getPosition(end.routeMile) - tolerance);
-    const stops = candidates.filter(
-      ({ routeMile }) => routeMile > start.routeMile && getPosition(routeMile) < endPosition,
-    );
+    const stops = candidates.filter(({ routeMile }) => routeMile > start.routeMile && routeMile < end.routeMile);
     const nodes = [
-      { position: startPosition, detour: 0, cost: 0 },
+      { position: getPosition(start.routeMile), extraLength: 0, cost: 0 },
       ...stops.map((stop) => buildStopNode(stop, input, rules)),
-      { position: endPosition, detour: 0, cost: 0 },
+      { position: getPosition(end.routeMile), extraLength: -tolerance, cost: 0 },
     ];
     const miles = [start, ...stops, end].map(({ routeMile }) => routeMile);
-    return findShortestPath(nodes, rules).map(({ endIndex, isOverlong }, edgeIndex, path): PlanInterval => {
-      const interval = { startMile: miles[path[edgeIndex - 1]?.endIndex ?? 0], endMile: miles[endIndex], isOverlong };
+    return findShortestPath(nodes, rules).map(({ startIndex, endIndex, excessLength }): PlanInterval => {
+      const interval = { startMile: miles[startIndex], endMile: miles[endIndex], excessLength };
       const suggestion = stops.at(endIndex - 1);
       return suggestion
         ? { ...interval, suggestion, detour: input.detours.get(suggestion.key) ?? null }

@@ -1,14 +1,17 @@
-/** Exceeds any sum of node costs, so a path has as few overlong edges as possible. */
+// Both exceed any sum of node costs, so a path has as few short edges as possible, then as few overlong ones.
+const SHORT_EDGE_COST = 1e13;
 const OVERLONG_EDGE_COST = 1e11;
 
 export interface PathNode {
   position: number;
-  /** Added to the edges on both sides of the node, since a detour can fall entirely on either. */
-  detour: number;
+  /** Added to the edges on both sides of the node. Only the last node's may be negative. */
+  extraLength: number;
   cost: number;
 }
 
 export interface PathRules {
+  /** Compared with the distance between two positions, without `extraLength`. */
+  minEdgeLength: number;
   maxEdgeLength: number;
   /** An edge may exceed `maxEdgeLength` only if every node that it skips is within this distance of one of its ends. */
   gapTolerance: number;
@@ -17,17 +20,19 @@ export interface PathRules {
 }
 
 export interface PathEdge {
+  startIndex: number;
   endIndex: number;
-  isOverlong: boolean;
+  /** The length above `maxEdgeLength`, or 0. */
+  excessLength: number;
 }
 
 /** The cheapest path from the first node to the last. `nodes` are in ascending order of position. */
 export function findShortestPath(
   nodes: readonly PathNode[],
-  { maxEdgeLength, gapTolerance, getEdgeCost }: PathRules,
+  { minEdgeLength, maxEdgeLength, gapTolerance, getEdgeCost }: PathRules,
 ): PathEdge[] {
   const lastIndex = nodes.length - 1;
-  const bestEdges = [{ totalCost: 0, startIndex: 0, isOverlong: false }];
+  const bestEdges = [{ totalCost: 0, startIndex: 0, excessLength: 0 }];
   /** The last node that is more than `gapTolerance` before the edge's end. */
   let distantIndex = 0;
 
@@ -36,23 +41,28 @@ export function findShortestPath(
     while (nodes[distantIndex + 1].position < end.position - gapTolerance) {
       distantIndex++;
     }
-    const minStartPosition = Math.min(end.position - maxEdgeLength, nodes[distantIndex].position - gapTolerance);
-    let bestEdge = { totalCost: Infinity, startIndex: 0, isOverlong: false };
+    const minOverlongStartPosition = nodes[distantIndex].position - gapTolerance;
+    const minStartPosition = Math.min(end.position + end.extraLength - maxEdgeLength, minOverlongStartPosition);
+    let bestEdge = { totalCost: Infinity, startIndex: 0, excessLength: 0 };
     for (
       let startIndex = endIndex - 1;
       startIndex >= 0 && nodes[startIndex].position >= minStartPosition;
       startIndex--
     ) {
       const start = nodes[startIndex];
-      const length = end.position - start.position + start.detour + end.detour;
-      const isOverlong = length > maxEdgeLength;
-      if (isOverlong && start.position < nodes[distantIndex].position - gapTolerance) {
+      const distance = end.position - start.position;
+      const length = distance + start.extraLength + end.extraLength;
+      const excessLength = Math.max(0, length - maxEdgeLength);
+      if (excessLength > 0 && start.position < minOverlongStartPosition) {
         continue;
       }
-      const edgeCost = (isOverlong ? OVERLONG_EDGE_COST : 0) + (endIndex < lastIndex ? getEdgeCost(length) : 0);
+      const edgeCost =
+        (distance < minEdgeLength ? SHORT_EDGE_COST : 0) +
+        (excessLength > 0 ? OVERLONG_EDGE_COST : 0) +
+        (endIndex < lastIndex ? getEdgeCost(length) : 0);
       const totalCost = bestEdges[startIndex].totalCost + edgeCost + end.cost;
       if (totalCost < bestEdge.totalCost) {
-        bestEdge = { totalCost, startIndex, isOverlong };
+        bestEdge = { totalCost, startIndex, excessLength };
       }
     }
     bestEdges.push(bestEdge);
@@ -60,7 +70,8 @@ export function findShortestPath(
 
   const path: PathEdge[] = [];
   for (let endIndex = lastIndex; endIndex > 0; endIndex = bestEdges[endIndex].startIndex) {
-    path.unshift({ endIndex, isOverlong: bestEdges[endIndex].isOverlong });
+    const { startIndex, excessLength } = bestEdges[endIndex];
+    path.unshift({ startIndex, endIndex, excessLength });
   }
   return path;
 }

@@ -3,7 +3,7 @@ import { requireTrip } from '../../../store/trips/tripStore';
 import { buildWaypoint } from '../../../testing/builders';
 import { buildHttpError } from '../../../testing/fakeApi';
 import { findButton, listWaypointNames, renderFuelStops, renderStops, TRIP_ID } from '../testing/renderStops';
-import { buildPark, buildStation, getRoadPoint } from '../testing/stopBuilders';
+import { buildDetour, buildPark, buildStation, getRoadPoint } from '../testing/stopBuilders';
 
 test('acceptance check 6: adding an overnight stop inserts a waypoint in route order and re-plans', async () => {
   const { user, api } = await renderStops({ overnight: [buildPark(120)], roadMiles: [0, 100, 200, 300] });
@@ -14,6 +14,26 @@ test('acceptance check 6: adding an overnight stop inserts a waypoint in route o
   expect(listWaypointNames()).toEqual(['Town 0', 'Town 100', 'Park 120', 'Town 200', 'Town 300']);
   expect(api.getRequests('POST /route').map(({ body }) => body.waypoints[2].placeId)).toEqual(['park-120']);
   expect(requireTrip(TRIP_ID)).toMatchObject({ status: 'planned', routeId: 'planned-route-1' });
+});
+
+test('a stop that is added before its detour has loaded carries its side, exit and phone', async () => {
+  const station = buildStation(120, { side: 'left', place: { phone: '+1 928-555-0142' } });
+  let resolveDetours: (response: unknown) => void;
+  const detourResponse = new Promise((resolve) => (resolveDetours = resolve));
+  const { user } = await renderFuelStops({
+    fuel: [station],
+    handlers: { 'GET /places/detours': () => detourResponse },
+  });
+
+  await user.press(await findButton('Add Station 120 to trip'));
+  resolveDetours!({ detours: [buildDetour(station, { exitNumber: '185' })] });
+  await findButton('Added. Remove Station 120 from trip');
+
+  expect(requireTrip(TRIP_ID).waypoints[1]).toMatchObject({
+    side: 'left',
+    exitNumber: '185',
+    phone: '+1 928-555-0142',
+  });
 });
 
 test('adding a stop keeps the tab and the filters', async () => {

@@ -30,6 +30,39 @@ test('a deselected suggestion is not added', async () => {
   expect(listWaypointNames()).toEqual(['Town 0', 'Station 210', 'Town 300']);
 });
 
+test('the choices in a plan survive a visit to Place Detail', async () => {
+  const { user } = await openFuelPlanner();
+  await user.press(screen.getByRole('checkbox', { name: 'Station 110' }));
+
+  await user.press(screen.getAllByText('May be tight for 40 ft')[0]);
+  await findButton('Add to trip');
+  expect(screen.queryByRole('checkbox', { includeHiddenElements: true })).toBeNull();
+  await user.press(await findButton('Back'));
+
+  expect(await screen.findByRole('checkbox', { name: 'Station 110' })).not.toBeChecked();
+});
+
+test.each([
+  ['an ordinary station', 55, {}, true],
+  ['a truck stop', 55, { isTruckStop: true }, false],
+  ['an ordinary station', 24, {}, false],
+])('the size warning on %s for a %d ft rig is shown as expected', async (_, lengthFt, place, isExpected) => {
+  const { user } = await renderFuelStops({ fuel: [buildStation(150, { place })], rig: { lengthFt, rangeMi: 250 } });
+
+  await user.press(await findButton('Plan my fuel'));
+  await screen.findByRole('checkbox', { name: 'Station 150' });
+
+  expect(screen.queryByText(`May be tight for ${lengthFt} ft`) !== null).toBe(isExpected);
+});
+
+test('Plan my nights says when the trip takes one day', async () => {
+  const { user } = await renderStops({ roadMiles: [0, 200] });
+
+  await user.press(await findButton('Plan my nights'));
+
+  expect(await screen.findByText('You can drive this in one day.')).toBeOnTheScreen();
+});
+
 test('Swap suggests the next best station', async () => {
   const { user } = await openFuelPlanner();
 
@@ -66,5 +99,6 @@ test('Plan my nights says where a day has no stop', async () => {
 
   await user.press(await findButton('Plan my nights'));
 
-  expect(await screen.findByText('No overnight stop near the end of this day')).toBeOnTheScreen();
+  expect(await screen.findByText('No suitable stop within this day')).toBeOnTheScreen();
+  expect(screen.getByText(/^It runs 1 h 40 min over your limit/)).toBeOnTheScreen();
 });

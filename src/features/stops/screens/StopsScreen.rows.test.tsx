@@ -35,8 +35,11 @@ test('acceptance check 4: Place Detail of that campground shows the blocked reas
   expect(await findButton('Add to trip')).toBeDisabled();
 });
 
-test('a stop that fit the planned rig is hidden from a longer one', async () => {
-  await renderStops({ overnight: [buildPark(120, { place: { maxLengthFt: 42 } })], rig: { lengthFt: 45 } });
+test.each([
+  ['longer', { maxLengthFt: 42 }, { lengthFt: 45 }],
+  ['wider', { maxWidthIn: 104 }, { widthIn: 108 }],
+])('a stop that fit the planned rig is hidden from a %s one', async (_, place, rig) => {
+  await renderStops({ overnight: [buildPark(120, { place })], rig });
 
   expect(await findButton('1 stop doesn’t fit your rig')).toBeOnTheScreen();
   expect(screen.getByText('Checked for a different rig')).toBeOnTheScreen();
@@ -102,6 +105,23 @@ test('an overnight row shows type, distance, hookups, detour, weather and the fr
   await screen.findByText('Full hookups · 0.6 mi detour');
 
   expect(await findButton('Park 120')).toHaveTextContent(/RV park · 0\.2 mi off route.*Free/);
+});
+
+test('an overnight detour that is long only in time shows that time', async () => {
+  const park = buildPark(120, { offRouteMi: 3.2, place: { hookups: 'unknown' } });
+  const detours = [buildDetour(park, { detourMi: 7.3, detourMin: 145 })];
+  await renderStops({ overnight: [park], handlers: { 'GET /places/detours': () => ({ detours }) } });
+
+  expect(await screen.findByText(/Long detour: 7\.3 mi, 2 h 25 min/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['campground', 'Hookups not listed · 0.6 mi detour'],
+  ['overnight_other', '0.6 mi, 3 min detour'],
+] as const)('with unknown hookups, a place of kind %s reads "%s"', async (kind, expectedText) => {
+  await renderStops({ overnight: [buildPark(120, { place: { kind, hookups: 'unknown' } })] });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 test('a truck stop in the Overnight tab is marked "Ask first"', async () => {

@@ -38,6 +38,15 @@ test('the selected pin replaces its cluster and counts the other stops in it', a
   expect(device.getMapProps().markers.at(-1)?.content.props).toMatchObject({ neighborCount: 2 });
 });
 
+test('pressing a cluster zooms in and selects its first stop', async () => {
+  const { user, device } = await renderStops({ overnight: [40, 200, 201, 202].map((mile) => buildPark(mile)) });
+
+  await user.press(await screen.findByLabelText('Map pin: 3 places'));
+
+  expect(await findButton('Park 200')).toBeSelected();
+  expect(device.mapHandle.moveCamera).toHaveBeenCalledTimes(1);
+});
+
 test('a pressed row is selected after returning from Place Detail', async () => {
   const { user } = await renderStops({ overnight: PARKS });
 

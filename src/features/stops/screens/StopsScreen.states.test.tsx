@@ -71,6 +71,15 @@ test('both lists read offline after a restart, without Add', async () => {
   expect(await findButton('Station 40')).toBeOnTheScreen();
 });
 
+test('a detour that has loaded once reads offline after a restart', async () => {
+  await renderStops({ overnight: [buildPark(120)] });
+  await screen.findByText(/0\.6 mi detour/);
+
+  await restartApp({ isConnected: false, stack: [{ name: 'Stops', params: { tripId: TRIP_ID } }] });
+
+  expect(await screen.findByText(/0\.6 mi detour/)).toBeOnTheScreen();
+});
+
 test('a trip that is deleted while its stops are open says so', async () => {
   await renderStops();
 

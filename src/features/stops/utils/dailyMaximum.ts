@@ -1,5 +1,6 @@
 import type { DailyDrivingMaximum, UnitSystem } from '../../../shared/api/types';
-import { KILOMETERS_PER_MILE } from '../../../shared/format/units';
+import { formatDistance, formatDuration } from '../../../shared/format/travel';
+import { KILOMETERS_PER_MILE, MINUTES_PER_HOUR } from '../../../shared/format/units';
 
 type MaximumUnit = DailyDrivingMaximum['unit'];
 
@@ -35,4 +36,11 @@ export function stepMaximum(
   const { step, minCount, maxCount } = getStepRange(unit, units);
   const count = Math.round(value / step) + direction;
   return count < minCount || count > maxCount ? null : { unit, value: count * step };
+}
+
+/** "4 h 30 min" or "250 mi". The value is not rounded down to zero. */
+export function formatDrivingAmount({ unit, value }: DailyDrivingMaximum, units: UnitSystem): string {
+  return unit === 'hours'
+    ? formatDuration(Math.max(1, value * MINUTES_PER_HOUR))
+    : formatDistance(Math.max(0.1, value), units);
 }
