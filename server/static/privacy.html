@@ -39,8 +39,8 @@
       <h2>Your location</h2>
       <p>
         Pullthru asks before it uses your location, and you can turn that off in your phone's settings. Guidance runs on
-        the phone. Your position is sent to us when you search or explore nearby, and when a route is planned from where
-        you are, in which case it is saved as the start of that route. We don't store your searches.
+        the phone. Your position is sent to us when you search or explore nearby, and when a trip or route uses where you
+        are, in which case it is saved with that trip or route. We don't store your searches.
       </p>
       <h2>Who else is involved</h2>
       <p>

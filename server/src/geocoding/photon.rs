@@ -1,8 +1,9 @@
-//! Photon's search request, and the names that drivers see for its features.
+//! Photon's requests, and the names that drivers see for its features.
 
 use std::time::Duration;
 
 use itertools::Itertools;
+use reqwest::RequestBuilder;
 use serde::Deserialize;
 
 use super::SearchScope;
@@ -17,6 +18,7 @@ use crate::state::AppState;
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(5);
 const MAX_FEATURE_COUNT: usize = 10;
 const REGION_LAYERS: [&str; 3] = ["city", "county", "state"];
+const TOWN_SEARCH_RADIUS_KM: f64 = 50.0;
 
 #[derive(Deserialize)]
 struct FeatureCollection {
@@ -55,18 +57,41 @@ pub async fn fetch_features(
     position: Option<Coordinate>,
     scope: SearchScope,
 ) -> reqwest::Result<Vec<Feature>> {
-    let mut request = state
-        .http_client
-        .get(join_url_path(&state.config.geocoder_url, "api"))
+    let mut request = build_request(state, "api")
         .query(&[("q", text), ("lang", "en"), ("countrycode", "US")])
-        .query(&[("limit", MAX_FEATURE_COUNT)])
-        .timeout(REQUEST_TIMEOUT);
+        .query(&[("limit", MAX_FEATURE_COUNT)]);
     if let Some(Coordinate { lat, lon }) = position {
         request = request.query(&[("lat", lat), ("lon", lon)]);
     }
     if scope == SearchScope::Regions {
         request = request.query(&REGION_LAYERS.map(|layer| ("layer", layer)));
     }
+    send_request(request).await
+}
+
+/// Returns at most one feature, within `TOWN_SEARCH_RADIUS_KM` of the position.
+pub async fn fetch_nearest_town(
+    state: &AppState,
+    Coordinate { lat, lon }: Coordinate,
+) -> reqwest::Result<Vec<Feature>> {
+    let request = build_request(state, "reverse")
+        .query(&[
+            ("lat", lat),
+            ("lon", lon),
+            ("radius", TOWN_SEARCH_RADIUS_KM),
+        ])
+        .query(&[("layer", "city"), ("lang", "en"), ("limit", "1")]);
+    send_request(request).await
+}
+
+fn build_request(state: &AppState, path: &str) -> RequestBuilder {
+    state
+        .http_client
+        .get(join_url_path(&state.config.geocoder_url, path))
+        .timeout(REQUEST_TIMEOUT)
+}
+
+async fn send_request(request: RequestBuilder) -> reqwest::Result<Vec<Feature>> {
     let collection: FeatureCollection = request.send().await?.error_for_status()?.json().await?;
     Ok(collection.features)
 }

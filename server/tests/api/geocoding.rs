@@ -1,10 +1,11 @@
 use serde_json::{Value, json};
-use wiremock::matchers::path;
+use wiremock::matchers::path_regex;
 use wiremock::{Mock, Request, ResponseTemplate};
 
 use crate::support::{TestApp, assert_error, merge_fields};
 
 const LON: f64 = -109.55;
+const REVERSE_PATH: &str = "/geocode/reverse?lat=38.5&lon=-109.5";
 
 fn build_feature(layer: &str, name: &str, lat: f64, properties: Value) -> Value {
     json!({
@@ -16,7 +17,7 @@ fn build_feature(layer: &str, name: &str, lat: f64, properties: Value) -> Value 
 
 async fn start_app(response: ResponseTemplate) -> TestApp {
     let app = TestApp::start().await;
-    Mock::given(path("/api"))
+    Mock::given(path_regex("^/(api|reverse)$"))
         .respond_with(response)
         .mount(&app.geocoder)
         .await;
@@ -175,4 +176,24 @@ async fn feature_with_an_invalid_position_is_omitted() {
     let app = start_app_with_features(&[build_feature("city", "Ely", 999.0, json!({}))]).await;
 
     assert!(search_locations(&app, "q=ely").await.is_empty());
+}
+
+#[tokio::test]
+async fn reverse_lookup_returns_the_town() {
+    let app = start_app_with_features(&[build_feature("city", "Moab", 38.57, json!({}))]).await;
+
+    let list = app.create_guest_client().await.get_json(REVERSE_PATH).await;
+
+    assert_eq!(list["results"][0]["name"], "Moab, UT");
+}
+
+#[tokio::test]
+async fn reverse_request_has_only_parameters_that_photon_accepts() {
+    let app = start_app_with_features(&[]).await;
+
+    app.create_guest_client().await.get_json(REVERSE_PATH).await;
+
+    let url = get_geocoder_request(&app).await.url;
+    let expected = "lat=38.5&lon=-109.5&radius=50.0&layer=city&lang=en&limit=1";
+    assert_eq!((url.path(), url.query()), ("/reverse", Some(expected)));
 }
