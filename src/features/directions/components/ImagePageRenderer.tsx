@@ -2,8 +2,8 @@ import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } fr
 import { StyleSheet, View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { paperColors, spacing } from '../../../shared/theme';
-import type { SheetRow } from '../utils/directionsSheet';
 import { IMAGE_PAGE_WIDTH } from '../utils/imagePages';
+import type { SheetRow } from '../utils/types';
 import { SheetRowView } from './SheetRowView';
 
 export interface ImagePageRendererHandle {

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { AppText } from '../../../shared/components/AppText';
 import { paperColors, spacing, type TextVariant } from '../../../shared/theme';
-import type { SheetRow, SheetRowKind } from '../utils/directionsSheet';
 import { SYMBOL_STROKE_WIDTH, SYMBOL_VIEW_BOX } from '../utils/sheetSymbols';
+import type { SheetRow, SheetRowKind } from '../utils/types';
 
 const SYMBOL_SIZE = 24;
+const MAX_FONT_SCALE_FOR_DISTANCE_COLUMN = 1.2;
 const HEADING_KINDS: SheetRowKind[] = ['header', 'section', 'leg'];
 
 const TEXT_VARIANTS: Record<SheetRowKind, TextVariant> = {
@@ -27,8 +29,25 @@ interface SheetRowViewProps {
 }
 
 export function SheetRowView({ row, allowFontScaling = true }: SheetRowViewProps): ReactElement {
+  const { t } = useTranslation();
   const { kind, text, details, symbolPath, step } = row;
   const textProps = { allowFontScaling, style: styles.text };
+  const isStacked = useWindowDimensions().fontScale > MAX_FONT_SCALE_FOR_DISTANCE_COLUMN && allowFontScaling;
+  const distances = step && (
+    <View style={isStacked ? styles.distanceLine : styles.distanceColumn}>
+      {step.distance !== undefined && (
+        <AppText variant="name" {...textProps}>
+          <AppText variant="label" {...textProps} style={[styles.text, styles.regular]}>
+            {t('directions.distancePrefix')}
+          </AppText>{' '}
+          {step.distance}
+        </AppText>
+      )}
+      <AppText variant="label" {...textProps}>
+        {step.routeMile}
+      </AppText>
+    </View>
+  );
   return (
     <View accessible role={HEADING_KINDS.includes(kind) ? 'heading' : undefined} style={[styles.row, rowStyles[kind]]}>
       {symbolPath !== undefined && (
@@ -51,7 +70,11 @@ export function SheetRowView({ row, allowFontScaling = true }: SheetRowViewProps
         </View>
       )}
       <View style={styles.content}>
-        <AppText variant={TEXT_VARIANTS[kind]} {...textProps} style={[styles.text, step && styles.instruction]}>
+        <AppText
+          variant={TEXT_VARIANTS[kind]}
+          {...textProps}
+          style={[styles.text, kind === 'maneuver' && styles.regular]}
+        >
           {text}
         </AppText>
         {details.map((detail, detailIndex) => (
@@ -59,19 +82,9 @@ export function SheetRowView({ row, allowFontScaling = true }: SheetRowViewProps
             {detail}
           </AppText>
         ))}
+        {isStacked && distances}
       </View>
-      {step && (
-        <View style={styles.distance}>
-          {step.distance !== undefined && (
-            <AppText variant="name" {...textProps}>
-              {step.distance}
-            </AppText>
-          )}
-          <AppText variant="label" {...textProps}>
-            {step.routeMile}
-          </AppText>
-        </View>
-      )}
+      {!isStacked && distances}
     </View>
   );
 }
@@ -86,16 +99,17 @@ const styles = StyleSheet.create({
   },
   symbol: { minWidth: 28, alignItems: 'center' },
   content: { flex: 1, gap: 2 },
-  distance: { alignItems: 'flex-end' },
+  distanceColumn: { alignItems: 'flex-end' },
+  distanceLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between' },
   text: { color: paperColors.text },
-  instruction: { fontWeight: '400' },
+  regular: { fontWeight: '400' },
 });
 
 const rowStyles = StyleSheet.create({
   header: { paddingTop: 0 },
   notice: { marginTop: spacing.sm, paddingHorizontal: 12, borderWidth: 2 },
   section: { paddingTop: spacing.lg, borderBottomWidth: 2 },
-  warning: { paddingBottom: 0 },
+  warning: { paddingVertical: 6 },
   leg: { paddingTop: spacing.md },
   maneuver: { borderColor: paperColors.rule, borderTopWidth: 1 },
   stop: { paddingHorizontal: spacing.sm, backgroundColor: paperColors.band, borderLeftWidth: 5 },

@@ -3,11 +3,11 @@ import type { RefObject } from 'react';
 import type { Route, Trip } from '../../../shared/api/types';
 import { useServices } from '../../../shared/services';
 import type { ImagePageRendererHandle } from '../components/ImagePageRenderer';
-import type { DirectionsSheet } from '../utils/directionsSheet';
 import { buildBaseName, buildPageBaseName } from '../utils/fileName';
 import { renderGpx } from '../utils/gpx';
 import { splitIntoImagePages } from '../utils/imagePages';
 import { renderSheetHtml } from '../utils/sheetHtml';
+import type { DirectionsSheet } from '../utils/types';
 
 type ExportFormat = 'print' | 'pdf' | 'image' | 'gpx';
 

@@ -7,7 +7,7 @@ import {
   HOLBROOK,
   KINGMAN,
 } from '../../../testing/builders';
-import type { SheetInput } from '../utils/directionsSheet';
+import type { SheetInput } from '../utils/types';
 
 export const MARKUP_NAME = `Bob's <RV> & "Camp"`;
 
@@ -22,7 +22,6 @@ export function buildSheetInput({ title = '', campName = 'Pine RV' } = {}): Shee
       name: campName,
       ...FLAGSTAFF,
       side: 'right',
-      exitNumber: '185',
       phone: '928-555-0142',
     }),
     buildWaypoint({ order: 3, kind: 'destination', name: 'Holbrook, AZ', ...HOLBROOK }),
@@ -31,13 +30,13 @@ export function buildSheetInput({ title = '', campName = 'Pine RV' } = {}): Shee
   return { trip: buildPlannedTrip(route, { title, waypoints }), route, rig: buildRig(), fuelGaps: [] };
 }
 
-export function buildLongSheetInput(maneuverCount: number): SheetInput {
-  const [maneuver] = buildRoute().maneuvers;
-  const maneuvers = Array.from({ length: maneuverCount }, (_, index) => ({
-    ...maneuver,
+export function buildLongSheetInput(turnCount: number): SheetInput {
+  const [departure, arrival] = buildRoute().maneuvers;
+  const turns = Array.from({ length: turnCount }, (_, index) => ({
+    ...departure,
     index,
     instruction: `Turn onto Road ${index + 1}.`,
   }));
-  const route = buildRoute(undefined, { maneuvers });
+  const route = buildRoute(undefined, { maneuvers: [...turns, { ...arrival, index: turnCount }] });
   return { trip: buildPlannedTrip(route), route, rig: buildRig(), fuelGaps: [] };
 }

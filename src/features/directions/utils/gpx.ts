@@ -3,7 +3,8 @@ import type { Coordinate, Route, Trip } from '../../../shared/api/types';
 import { getRouteLine } from '../../../shared/geometry/routeLine';
 import { OSM_COPYRIGHT_URL } from '../../../shared/map/AppMap';
 import { getTripTitle } from '../../../shared/trip/tripTitle';
-import { describeStop } from './directionsSheet';
+import { joinFacts } from '../../places/utils/joinFacts';
+import { listStopDetails } from './stopDetails';
 
 const COORDINATE_DECIMAL_COUNT = 6;
 /** XML 1.0 has no escape for control characters, unpaired surrogates, U+FFFE or U+FFFF. */
@@ -25,10 +26,10 @@ export function renderGpx(trip: Trip, route: Route): string {
     '@version': '1.1',
     '@creator': 'Pullthru',
     metadata: { name, copyright: { '@author': 'OpenStreetMap contributors', license: OSM_COPYRIGHT_URL } },
-    wpt: trip.waypoints.map((waypoint) => ({
+    wpt: trip.waypoints.map((waypoint, waypointIndex) => ({
       ...buildPositionAttributes(waypoint),
       name: replaceInvalidCharacters(waypoint.name),
-      desc: replaceInvalidCharacters(describeStop(waypoint)),
+      desc: replaceInvalidCharacters(joinFacts(listStopDetails(trip.waypoints, waypointIndex, route))),
       type: waypoint.kind,
     })),
     trk: { name, trkseg: { trkpt: getRouteLine(route).points.map(buildPositionAttributes) } },

@@ -13,10 +13,10 @@ test('1,000 maneuvers are split into bounded pages with every row once, in order
   expect(pages.flatMap((rows) => rows.slice(0, -1))).toEqual(sheet.rows.slice(0, -1));
 });
 
-test('each page ends with the credit and its number', () => {
+test('each page ends with the credit, the title and its number', () => {
   expect(splitIntoImagePages(buildSheet(20)).map((rows) => rows.at(-1))).toMatchObject([
-    { kind: 'credit', details: ['Page 1 of 2'] },
-    { kind: 'credit', details: ['Page 2 of 2'] },
+    { kind: 'credit', details: ['Kingman to Holbrook · Page 1 of 2'] },
+    { kind: 'credit', details: ['Kingman to Holbrook · Page 2 of 2'] },
   ]);
 });
 

@@ -1,5 +1,6 @@
 import { t } from '../../../i18n';
-import { buildCreditRow, type DirectionsSheet, type SheetRow } from './directionsSheet';
+import { buildCreditRow } from './directionsSheet';
+import type { DirectionsSheet, SheetRow } from './types';
 
 export const IMAGE_PAGE_WIDTH = 540;
 /** With its footer, a page is a bitmap of at most about 1,620 × 4,096 px at 3 px per point. */
@@ -30,7 +31,7 @@ function groupRows(rows: SheetRow[]): SheetRow[][] {
   return groups;
 }
 
-/** Splits the sheet into pages. An image can be forwarded alone, so each has a page number and the credit. */
+/** An image can be forwarded alone, so each page ends with the credit, the title and its number. */
 export function splitIntoImagePages(sheet: DirectionsSheet): SheetRow[][] {
   const pages: SheetRow[][] = [];
   for (const group of groupRows(sheet.rows.filter((row) => row.kind !== 'credit'))) {
@@ -42,7 +43,11 @@ export function splitIntoImagePages(sheet: DirectionsSheet): SheetRow[][] {
     }
   }
   return pages.map((rows, pageIndex) => {
-    const pageLabel = t('directions.pageNumber', { pageNumber: pageIndex + 1, pageCount: pages.length });
+    const pageLabel = t('directions.pageLabel', {
+      title: sheet.title,
+      pageNumber: pageIndex + 1,
+      pageCount: pages.length,
+    });
     return [...rows, { ...buildCreditRow(), details: [pageLabel] }];
   });
 }

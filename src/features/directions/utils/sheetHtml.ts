@@ -1,7 +1,8 @@
 import Mustache from 'mustache';
+import { t } from '../../../i18n';
 import { paperColors } from '../../../shared/theme';
-import type { DirectionsSheet } from './directionsSheet';
 import { SYMBOL_STROKE_WIDTH, SYMBOL_VIEW_BOX } from './sheetSymbols';
+import type { DirectionsSheet } from './types';
 
 const STYLE_SHEET = `
 @page {
@@ -30,23 +31,25 @@ svg {
 .row { display: flex; align-items: center; gap: 10pt; padding: 4pt 0; break-inside: avoid; }
 .content { flex: 1; min-width: 0; overflow-wrap: break-word; }
 .detail { font-size: 13pt; }
-.number { flex: none; min-width: 24pt; text-align: right; }
+.number { flex: none; min-width: 26pt; text-align: right; }
 .distance { flex: none; min-width: 60pt; text-align: right; }
-.route-mile { font-size: 11pt; }
+.route-mile, .prefix { font-size: 11pt; }
 .text { font-weight: bold; }
 .header { padding: 0; }
 .header .text { margin-bottom: 4pt; font-size: 26pt; line-height: 1.15; }
 .notice { margin-top: 12pt; padding: 8pt 12pt; border: 2pt solid; }
 .section { padding-top: 18pt; border-bottom: 2pt solid; }
 .section .text { font-size: 20pt; }
-.section, .leg { break-after: avoid; }
+.section, .leg { padding-right: 8pt; break-after: avoid; }
 .section .content, .leg .content { display: flex; align-items: baseline; justify-content: space-between; gap: 12pt; }
 .section .detail, .leg .detail { flex: none; }
 .leg { padding-top: 10pt; }
 .leg .text { min-width: 0; }
-.maneuver { border-top: 0.75pt solid ${paperColors.rule}; }
+.maneuver { padding: 4pt 8pt 4pt 5pt; border-top: 0.75pt solid ${paperColors.rule}; }
 .maneuver .text, .credit .text { font-weight: normal; }
-.stop { padding: 8pt 12pt; border-left: 5pt solid; background: ${paperColors.band}; break-before: avoid; }
+.stop { padding: 8pt 8pt 8pt 0; border-left: 5pt solid; background: ${paperColors.band}; break-before: avoid; }
+.stop svg:first-child { margin-left: 36pt; }
+.maneuver ~ .warning { margin: 2pt 0 6pt 33pt; padding: 4pt 7pt; border: 1.5pt solid; }
 .stop .text { font-size: 16pt; }
 .credit { padding-top: 16pt; font-size: 11pt; break-before: avoid; }
 `;
@@ -64,7 +67,10 @@ const TEMPLATE = `<!DOCTYPE html>
 {{#step}}<b class="number">{{number}}</b>{{/step}}
 {{#symbolPath}}<svg viewBox="${SYMBOL_VIEW_BOX}"><path d="{{symbolPath}}"/></svg>{{/symbolPath}}
 <div class="content"><p class="text">{{text}}</p>{{#details}}<p class="detail">{{.}}</p>{{/details}}</div>
-{{#step}}<div class="distance"><b>{{distance}}</b><p class="route-mile">{{routeMile}}</p></div>{{/step}}
+{{#step}}<div class="distance">
+{{#distance}}<span class="prefix">{{distancePrefix}}</span> <b>{{distance}}</b>{{/distance}}
+<p class="route-mile">{{routeMile}}</p>
+</div>{{/step}}
 </div>
 {{/rows}}
 </body>
@@ -72,5 +78,5 @@ const TEMPLATE = `<!DOCTYPE html>
 
 /** A self-contained document for printing and for the PDF. Mustache escapes every value. */
 export function renderSheetHtml(sheet: DirectionsSheet): string {
-  return Mustache.render(TEMPLATE, sheet);
+  return Mustache.render(TEMPLATE, { ...sheet, distancePrefix: t('directions.distancePrefix') });
 }
