@@ -1,30 +1,53 @@
-import BottomSheet, { type BottomSheetProps } from '@gorhom/bottom-sheet';
-import type { ReactElement, Ref } from 'react';
+import BottomSheet, {
+  BottomSheetHandle,
+  type BottomSheetHandleProps,
+  type BottomSheetProps,
+} from '@gorhom/bottom-sheet';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '../theme';
 
-interface MapSheetProps extends BottomSheetProps {
-  ref?: Ref<BottomSheet>;
-  /** Heights in points, ascending. */
-  snapPoints: number[];
+/** An accessible container would hide its children from VoiceOver. */
+const CONTAINER_ACCESSIBILITY_PROPS = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
+
+/** The sheet remounts its handle when `handleComponent` changes, so the header reaches it through context. */
+const HeaderContext = createContext<ReactNode>(null);
+
+function SheetHandle(handleProps: BottomSheetHandleProps): ReactElement {
+  return (
+    <BottomSheetHandle {...handleProps} {...CONTAINER_ACCESSIBILITY_PROPS} accessibilityHint={null}>
+      {useContext(HeaderContext)}
+    </BottomSheetHandle>
+  );
 }
 
-/** The draggable sheet over a full-screen map. */
-export function MapSheet(sheetProps: MapSheetProps): ReactElement {
+interface MapSheetProps extends BottomSheetProps {
+  /** Heights in points, ascending. */
+  snapPoints: number[];
+  /** Rendered in the handle. */
+  header?: ReactNode;
+  /** Receives an index of `snapPoints`, never the -1 of a closed sheet. */
+  onChange: (snapIndex: number) => void;
+}
+
+/** The sheet over a full-screen map. Only its handle drags it, so that its content scrolls at every height. */
+export function MapSheet({ header, onChange, ...sheetProps }: MapSheetProps): ReactElement {
   return (
-    <BottomSheet
-      // An accessible container would hide its children from VoiceOver.
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      animateOnMount={false}
-      enableDynamicSizing={false}
-      enableOverDrag={false}
-      backgroundStyle={styles.background}
-      handleStyle={styles.handle}
-      handleIndicatorStyle={styles.handleIndicator}
-      {...sheetProps}
-    />
+    <HeaderContext value={header}>
+      <BottomSheet
+        {...CONTAINER_ACCESSIBILITY_PROPS}
+        animateOnMount={false}
+        enableContentPanningGesture={false}
+        enableDynamicSizing={false}
+        enableOverDrag={false}
+        backgroundStyle={styles.background}
+        handleComponent={SheetHandle}
+        handleStyle={styles.handle}
+        handleIndicatorStyle={styles.handleIndicator}
+        onChange={(snapIndex) => snapIndex >= 0 && onChange(snapIndex)}
+        {...sheetProps}
+      />
+    </HeaderContext>
   );
 }
 

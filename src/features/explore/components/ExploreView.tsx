@@ -1,30 +1,32 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Coordinate, ExplorePlace, Rig } from '../../../shared/api/types';
+import { OfflineStrip } from '../../../shared/components/OfflineStrip';
+import { MapSheet } from '../../../shared/map/MapSheet';
 import { colors, spacing } from '../../../shared/theme';
 import { AdBanner } from '../../billing/components/AdBanner';
 import { useExploreResults } from '../api/useExploreResults';
 import { useExploreSearch } from '../hooks/useExploreSearch';
 import { isDifferentArea } from '../utils/exploreSearch';
-import { formatResultsTitle, partitionByFit, type ResultRow } from '../utils/resultRows';
+import { partitionByFit, type ResultRow } from '../utils/resultRows';
 import { DistanceSheet } from './DistanceSheet';
 import { ExploreMap } from './ExploreMap';
 import { FilterChips, useFilterChipsBottom } from './FilterChips';
 import { MapActions } from './MapActions';
 import { RegionSearch } from './RegionSearch';
+import { ResultsHeader } from './ResultsHeader';
 import { ResultsList } from './ResultsList';
-import { FULL_SNAP_INDEX, HALF_SNAP_INDEX, ResultsSheet } from './ResultsSheet';
 
+const HALF_SNAP_INDEX = 1;
+const FULL_SNAP_INDEX = 2;
 const COLLAPSED_SHEET_HEIGHT = 140;
 const HALF_SHEET_RATIO = 0.52;
 /** The strip of map above a full sheet, which holds the attribution. */
 const MIN_MAP_HEIGHT = 40;
 
 export function ExploreView({ rig }: { rig: Rig }): ReactElement {
-  const { t } = useTranslation();
   const { height } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const chipsBottom = useFilterChipsBottom();
@@ -54,6 +56,7 @@ export function ExploreView({ rig }: { rig: Rig }): ReactElement {
     Math.round(height * HALF_SHEET_RATIO),
     height - chipsBottom - MIN_MAP_HEIGHT,
   ];
+  const isExpanded = snapIndex === FULL_SNAP_INDEX;
   const mapPadding = { top: chipsBottom, bottom: snapPoints[snapIndex] };
 
   const selectPlace = useCallback(
@@ -76,17 +79,22 @@ export function ExploreView({ rig }: { rig: Rig }): ReactElement {
           onPlacePress={selectPlace}
           onPanEnd={(center) => setPannedCenter(isDifferentArea(search, center) ? center : null)}
         />
-        {snapIndex !== FULL_SNAP_INDEX && (
-          <MapActions controls={controls} pannedCenter={pannedCenter} mapPadding={mapPadding} />
-        )}
+        {!isExpanded && <MapActions controls={controls} pannedCenter={pannedCenter} mapPadding={mapPadding} />}
         <FilterChips controls={controls} onDistancePress={() => setIsDistanceSheetOpen(true)} />
-        <ResultsSheet
-          title={formatResultsTitle(fittingCount, search.isFreeOnly)}
-          caption={fittingCount > 1 ? t('explore.nearestFirst') : undefined}
+        <MapSheet
+          index={snapIndex}
           snapPoints={snapPoints}
-          snapIndex={snapIndex}
-          onSnapIndexChange={setSnapIndex}
+          onChange={setSnapIndex}
+          header={
+            <ResultsHeader
+              placeCount={fittingCount}
+              isFreeOnly={search.isFreeOnly}
+              isExpanded={isExpanded}
+              onToggle={() => setSnapIndex(isExpanded ? HALF_SNAP_INDEX : FULL_SNAP_INDEX)}
+            />
+          }
         >
+          <OfflineStrip />
           <ResultsList
             ref={listRef}
             controls={controls}
@@ -96,7 +104,7 @@ export function ExploreView({ rig }: { rig: Rig }): ReactElement {
             selectedPlaceId={selectedPlaceId}
             hiddenHeight={snapPoints[FULL_SNAP_INDEX] - snapPoints[snapIndex] + footerHeight}
           />
-        </ResultsSheet>
+        </MapSheet>
         <View
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}

@@ -6,6 +6,7 @@ import { formatDistance } from '../../../shared/format/travel';
 import { useMapToolbarBottom } from '../../../shared/map/MapToolbar';
 import { sizes, spacing } from '../../../shared/theme';
 import { useUnits } from '../../../store/rig/rigStore';
+import { useIsLargeText } from '../../places/hooks/useFontScale';
 import type { SearchControls } from '../hooks/useExploreSearch';
 
 interface FilterChipsProps {
@@ -22,6 +23,8 @@ export function FilterChips({ controls: { search, updateSearch }, onDistancePres
   const { t } = useTranslation();
   const top = useFilterChipsBottom() - sizes.target;
   const distance = formatDistance(search.radiusMi, useUnits());
+  // With large text, the icons would push the distance off a narrow screen.
+  const hasIcons = !useIsLargeText();
   return (
     <ScrollView
       horizontal
@@ -31,20 +34,20 @@ export function FilterChips({ controls: { search, updateSearch }, onDistancePres
     >
       <Pill
         role="checkbox"
-        icon="currency-usd-off"
+        icon={hasIcons ? 'currency-usd-off' : undefined}
         label={t('explore.free')}
         isActive={search.isFreeOnly}
         onPress={() => updateSearch({ isFreeOnly: !search.isFreeOnly })}
       />
       <Pill
         role="checkbox"
-        icon="power-plug-outline"
+        icon={hasIcons ? 'power-plug-outline' : undefined}
         label={t('explore.hookups')}
         isActive={search.isHookupsOnly}
         onPress={() => updateSearch({ isHookupsOnly: !search.isHookupsOnly })}
       />
       <Pill
-        isActive
+        isActive={hasIcons}
         trailingIcon="chevron-down"
         label={distance}
         accessibilityLabel={t('explore.distance.chipLabel', { distance })}

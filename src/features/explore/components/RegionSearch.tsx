@@ -109,7 +109,7 @@ export function RegionSearch({ controls, isOpen, onOpenChange }: RegionSearchPro
             setIsSubmitted(false);
             onOpenChange(true);
           }}
-          onSubmitEditing={() => setIsSubmitted(true)}
+          onSubmitEditing={() => (isActive ? setIsSubmitted(true) : closeSearch())}
         />
       </MapToolbar>
     </>

@@ -13,7 +13,7 @@ import {
 
 const NEARBY_CAMPS = ['Paid Camp', 'Untagged Camp', 'Free Camp'];
 
-test('acceptance 10: Free and 50 mi list only free places within 50 mi', async () => {
+test('acceptance check 10: Free and 50 mi list only free places within 50 mi', async () => {
   const { user } = await renderExplore();
   await user.press(screen.getByRole('button', { name: /^Distance/ }));
   await user.press(screen.getByRole('radio', { name: '100 mi' }));
@@ -54,6 +54,14 @@ test('submitting the text before its results arrive chooses the first result', a
   await user.type(screen.getByRole('searchbox'), 'Flag', { submitEditing: true });
 
   await expectListedCamps(['Flagstaff Camp']);
+});
+
+test('submitting an empty search returns to the results', async () => {
+  const { user } = await renderExplore();
+
+  await user.type(screen.getByRole('searchbox'), ' ', { submitEditing: true });
+
+  await expectListedCamps(NEARBY_CAMPS);
 });
 
 test('a region search without results repeats the text', async () => {

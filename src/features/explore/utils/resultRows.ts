@@ -1,6 +1,4 @@
-import { t } from '../../../i18n';
 import type { ExplorePlace, Rig } from '../../../shared/api/types';
-import { formatNumber } from '../../../shared/format/number';
 import { describePlaceFit } from '../../places/utils/placeFit';
 
 export interface PlacesByFit {
@@ -31,11 +29,4 @@ export function buildResultRows(
     rows.push({ kind: 'blockedPlace', place, reason: describePlaceFit(place, place, rig).message });
   }
   return rows;
-}
-
-export function formatResultsTitle(count: number, isFreeOnly: boolean): string {
-  if (count === 0) {
-    return t('explore.title');
-  }
-  return t(isFreeOnly ? 'explore.freeCount' : 'explore.placeCount', { count, value: formatNumber(count) });
 }
