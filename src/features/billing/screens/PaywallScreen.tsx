@@ -24,15 +24,15 @@ import { ProBenefits } from '../components/ProBenefits';
 import { describePlanTerms } from '../utils/planPricing';
 import { loadPlans, purchasePlan, restorePurchases } from '../utils/purchases';
 
-/** On a shorter window the illustration would push the prices out of view. */
-const MIN_WINDOW_HEIGHT_FOR_HERO = 780;
+/** The safe area's height in points, divided by the font scale. Below it the hero would push the terms out of view. */
+const MIN_HEIGHT_FOR_HERO = 750;
 
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation();
   const { billing } = useServices();
   const insets = useSafeAreaInsets();
-  const toolbarBottom = useMapToolbarBottom();
-  const hasHero = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_HERO;
+  const contentTop = useMapToolbarBottom() + spacing.xs;
+  const { height, fontScale } = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
   const isDeviceConnected = useConnectionStore((state) => state.isDeviceConnected);
   const isPro = useIsPro();
@@ -45,6 +45,8 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
       request === 'restore' ? restorePurchases(billing) : purchasePlan(billing, request),
   });
   const isRestore = transaction.variables === 'restore';
+  const hasNotice = transaction.isError || !isDeviceConnected;
+  const hasHero = !hasNotice && (height - insets.top - insets.bottom) / fontScale >= MIN_HEIGHT_FOR_HERO;
 
   useFocusEffect(
     useCallback(() => {
@@ -59,9 +61,12 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
       <ScrollView
         ref={scrollRef}
         onContentSizeChange={() => transaction.isError && scrollRef.current?.scrollToEnd()}
+        // Only the hero's map extends behind the toolbar.
+        style={!hasHero && { marginTop: contentTop }}
         contentContainerStyle={[
           styles.content,
-          { paddingTop: toolbarBottom + spacing.xs, paddingBottom: insets.bottom },
+          hasHero && { paddingTop: contentTop },
+          { paddingBottom: insets.bottom },
         ]}
       >
         {hasHero && <PaywallHero />}
@@ -105,6 +110,6 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
-  content: { flexGrow: 1, gap: 12, paddingHorizontal: spacing.md },
+  content: { flexGrow: 1, justifyContent: 'flex-end', gap: 12, paddingHorizontal: spacing.md },
   toolbar: { justifyContent: 'space-between' },
 });
