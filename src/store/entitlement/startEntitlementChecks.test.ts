@@ -87,6 +87,17 @@ test('returning to the foreground detects an ended subscription', async () => {
   expect(getIsPro()).toBe(false);
 });
 
+test('a renewal is detected within a minute of the saved expiry', async () => {
+  const billing = createBillingStub({ isPro: true });
+  const expiresAt = new Date(Date.now() + 1000).toISOString();
+  billing.entitlement.mockResolvedValueOnce(buildProEntitlement({ expiresAt }));
+  await startChecks(billing);
+
+  await act(async () => jest.advanceTimersByTime(60_000));
+
+  expect(getIsPro()).toBe(true);
+});
+
 test('a slow check does not overwrite a later purchase', async () => {
   const billing = createBillingStub();
   let resolveCheck: (entitlement: Entitlement) => void;
