@@ -17,6 +17,7 @@ export async function startSmtpServer(onMessage: (message: MailMessage) => void)
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    greetingDelay: 0,
     closeTimeout: CLOSE_TIMEOUT_MS,
     onData: (stream, session, callback) => {
       simpleParser(stream).then(({ text = '' }) => {

@@ -3,9 +3,8 @@ import path from 'node:path';
 import type { LaunchOptions } from '@playwright/test';
 
 function findChromium(): string {
-  const candidatePaths = (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .map((directory) => path.join(directory, 'chromium'));
+  const searchPath: string = process.env.PATH ?? '';
+  const candidatePaths = searchPath.split(path.delimiter).map((directory) => path.join(directory, 'chromium'));
   const executablePath = process.env.CHROMIUM_PATH ?? candidatePaths.find((candidatePath) => existsSync(candidatePath));
   if (executablePath === undefined) {
     console.error('chromium is not on PATH: install it, or set CHROMIUM_PATH to a Chromium or Chrome executable');
