@@ -19,6 +19,10 @@ const errorBodySchema: z.ZodType<ErrorBody> = z.object({
   legIndex: z.number().nullish(),
 });
 
+export function isErrorBody(responseData: unknown): boolean {
+  return errorBodySchema.safeParse(responseData).success;
+}
+
 /** The server responded with an error status. */
 export class ApiError extends UserFacingError {
   readonly status: number;

@@ -1,5 +1,5 @@
-import { create, isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
-import { ApiError, OfflineError } from './ApiError';
+import { create, isAxiosError, isCancel, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { ApiError, isErrorBody, OfflineError } from './ApiError';
 import { useConnectionStore } from './connection';
 
 const REQUEST_TIMEOUT_MS = 10_000;
@@ -11,6 +11,11 @@ export const httpClient = create({
   transitional: { silentJSONParsing: false },
 });
 
+/** True for a captive portal's page, and for a proxy's 5xx while the server is down. A proxy's 4xx concerns one request. */
+function isConnectionFailure({ status, data }: AxiosResponse): boolean {
+  return !isErrorBody(data) && (status < 400 || status >= 500);
+}
+
 /** Sends a request without a session token. Rejects with `ApiError` or `OfflineError`. */
 export async function sendPublicRequest<ResponseBody>(config: AxiosRequestConfig): Promise<ResponseBody> {
   try {
@@ -18,14 +23,13 @@ export async function sendPublicRequest<ResponseBody>(config: AxiosRequestConfig
     useConnectionStore.setState({ isServerReachable: true });
     return response.data;
   } catch (error) {
-    if (!isAxiosError(error)) {
+    const failure = isAxiosError(error) ? error : null;
+    if (failure === null || isCancel(error)) {
       throw error;
     }
-    const { response } = error;
-    if (isCancel(error)) {
-      throw error;
-    }
-    useConnectionStore.setState({ isServerReachable: response !== undefined });
-    throw response === undefined ? new OfflineError() : new ApiError(response.status, response.data);
+    const { response } = failure;
+    const isServerReachable = response !== undefined && !isConnectionFailure(response);
+    useConnectionStore.setState({ isServerReachable });
+    throw isServerReachable ? new ApiError(response.status, response.data) : new OfflineError();
   }
 }
