@@ -1,4 +1,4 @@
-import { describeRestriction, formatInches, formatLength, formatWeight } from './dimensions';
+import { describeRestriction, formatClearance, formatInches, formatLength, formatWeight } from './dimensions';
 
 test.each([
   [150, 'imperial', '12 ft 6 in'],
@@ -6,6 +6,15 @@ test.each([
   [150, 'metric', '3.81 m'],
 ] as const)('formatInches writes %s in %s as %s', (inches, units, expected) => {
   expect(formatInches(inches, units)).toBe(expected);
+});
+
+test.each([
+  [3.8 / 0.0254, 'imperial', '12 ft 5 in'],
+  [3.81 / 0.0254, 'imperial', '12 ft 6 in'],
+  [138, 'metric', '3.50 m'],
+  [3.3 / 0.0254, 'metric', '3.30 m'],
+] as const)('formatClearance rounds %s down in %s to %s', (inches, units, expected) => {
+  expect(formatClearance(inches, units)).toBe(expected);
 });
 
 test('formatLength keeps a half foot', () => {
@@ -17,7 +26,7 @@ test('formatWeight converts to kilograms', () => {
 });
 
 test.each([
-  [{ kind: 'height', value: 138, roadName: 'Main Street' }, '11 ft 6 in clearance on Main Street'],
+  [{ kind: 'height', value: 138.9, roadName: 'Main Street' }, '11 ft 6 in clearance on Main Street'],
   [{ kind: 'height', value: null, roadName: null }, 'low clearance'],
   [{ kind: 'weight', value: 20_000, roadName: null }, '20,000 lb weight limit'],
   [{ kind: 'trailer_ban', value: null, roadName: 'Mill Road' }, 'trailer ban on Mill Road'],

@@ -3,6 +3,10 @@ import type { RestrictionSummary, Rig, UnitSystem } from '../api/types';
 import { formatNumber, formatShortNumber } from './number';
 import { INCHES_PER_FOOT, KILOGRAMS_PER_POUND, METERS_PER_FOOT, METERS_PER_INCH } from './units';
 
+const INCHES_PER_CENTIMETER = 0.01 / METERS_PER_INCH;
+/** Absorbs unit conversion error before a value is rounded down. */
+const ROUNDING_EPSILON = 1e-6;
+
 /** A height or width: "12 ft 6 in", or "12′ 6″" in the compact style; "3.81 m". */
 export function formatInches(totalInches: number, units: UnitSystem, style: 'words' | 'compact' = 'words'): string {
   if (units === 'metric') {
@@ -15,6 +19,12 @@ export function formatInches(totalInches: number, units: UnitSystem, style: 'wor
     return t('units.feetAndInchesCompact', { feet, inches });
   }
   return inches === 0 ? t('units.feet', { value: feet }) : t('units.feetAndInches', { feet, inches });
+}
+
+/** A height or width limit, rounded down so that it is never overstated. */
+export function formatClearance(clearanceIn: number, units: UnitSystem): string {
+  const stepIn = units === 'metric' ? INCHES_PER_CENTIMETER : 1;
+  return formatInches(Math.floor(clearanceIn / stepIn + ROUNDING_EPSILON) * stepIn, units);
 }
 
 export function formatLength(lengthFt: number, units: UnitSystem): string {
@@ -49,7 +59,7 @@ export function formatRestrictionValue(
     return null;
   }
   if (kind === 'height' || kind === 'width') {
-    return formatInches(value, units);
+    return formatClearance(value, units);
   }
   return kind === 'length' ? formatLength(value, units) : formatWeight(value, units);
 }

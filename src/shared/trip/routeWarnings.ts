@@ -1,7 +1,7 @@
 import { t } from '../../i18n';
 import type { Coordinate, Route, RouteWarning, UnitSystem, Waypoint } from '../api/types';
 import type { IconName } from '../components/Icon';
-import { formatInches } from '../format/dimensions';
+import { formatClearance } from '../format/dimensions';
 import { formatDistance, formatInlineRouteMile, formatRouteMile } from '../format/travel';
 import { getPointAtMile, getRouteLine } from '../geometry/routeLine';
 import type { FuelGap } from './fuelGaps';
@@ -76,7 +76,7 @@ function formatGroupTitle(group: RouteWarning[], { waypoints, units }: WarningSo
   const getName = (waypointIndex: number): string => waypoints[waypointIndex]?.name ?? t('warnings.unnamedStop');
   switch (warning.kind) {
     case 'low_clearance':
-      return t('warnings.low_clearance', { count, height: formatInches(warning.heightIn, units) });
+      return t('warnings.low_clearance', { count, height: formatClearance(warning.heightIn, units) });
     case 'unreadable_restriction':
       return t('warnings.unreadable_restriction', {
         subject: t(`warnings.subjects.${warning.restrictionKind}`),
