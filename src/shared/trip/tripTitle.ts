@@ -4,7 +4,8 @@ import { findEndpoints } from './waypoints';
 
 const STATE_SUFFIX = /, [A-Z]{2}$/;
 
-function getShortName({ name }: Waypoint): string {
+/** "Kingman" for "Kingman, AZ". */
+export function getShortName({ name }: { name: string }): string {
   return name.replace(STATE_SUFFIX, '');
 }
 

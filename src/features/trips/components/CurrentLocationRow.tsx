@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useLocationPermission } from '../../../shared/hooks/useLocationPermission';
 import { useServices } from '../../../shared/services';
 import type { WaypointLocation } from '../../../shared/trip/waypoints';
+import { fetchPositionName } from '../../../store/geocoding';
 import { SearchRow } from './SearchRow';
 
 interface CurrentLocationRowProps {
@@ -16,17 +17,19 @@ export function CurrentLocationRow({ isOrigin, onSelect }: CurrentLocationRowPro
   const { location } = useServices();
   const { permission, requestPermission } = useLocationPermission();
   const { mutate, isPending, isError } = useMutation({
-    mutationFn: async () => ((await requestPermission()) === 'granted' ? location.getCurrentPosition() : null),
+    mutationFn: async (): Promise<WaypointLocation | null> => {
+      if ((await requestPermission()) !== 'granted') {
+        return null;
+      }
+      const { lat, lon } = await location.getCurrentPosition();
+      return { name: await fetchPositionName({ lat, lon }), lat, lon, placeId: null };
+    },
   });
 
   // A callback passed to `mutate` does not run after unmount, so a late fix cannot replace a typed place.
   const selectCurrentLocation = (): void =>
     mutate(undefined, {
-      onSuccess: (fix) => {
-        if (fix) {
-          onSelect({ name: t('trips.search.currentLocation'), lat: fix.lat, lon: fix.lon, placeId: null });
-        }
-      },
+      onSuccess: (currentLocation) => currentLocation && onSelect(currentLocation),
     });
 
   if (permission === 'denied') {
