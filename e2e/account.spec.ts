@@ -24,9 +24,9 @@ async function renameTrip(page: Page, title: string) {
 }
 
 /** A guest plans a trip and signs in, then a second phone signs in from onboarding. Both end on Trips. */
-const test = base.extend<{ signedInPhones: [Page, Page] }>({
-  signedInPhones: async ({ page, secondPage, readSignInCode }, use) => {
-    const email = `driver-${randomUUID()}@example.com`;
+const test = base.extend<{ email: string; signedInPhones: [Page, Page] }>({
+  email: ({}, use) => use(`driver-${randomUUID()}@example.com`),
+  signedInPhones: async ({ page, secondPage, email, readSignInCode }, use) => {
     await saveRig(page);
     await planTrip(page);
     // A restart returns to Trips, and makes the sign-in use the stored guest token.
@@ -81,4 +81,44 @@ test('deleting the account on one phone returns the other to Sign in', async ({ 
 
   await expect(page.getByRole('heading', { name: 'Your rig' })).toBeVisible();
   await expect(secondPage.getByRole('heading', { name: 'You’ve been signed out' })).toBeVisible();
+});
+
+test('the deletion page deletes the account of an emailed code', async ({
+  page,
+  request,
+  preview: { apiUrl },
+  email,
+  readSignInCode,
+}) => {
+  await request.post(`${apiUrl}/auth/code`, { data: { email } });
+  const session = await request.post(`${apiUrl}/auth/verify`, { data: { email, code: await readSignInCode(email) } });
+  const headers = { Authorization: `Bearer ${(await session.json()).token}` };
+  await expect(await request.get(`${apiUrl}/trips`, { headers })).toBeOK();
+
+  await page.goto(`${apiUrl}/delete-account`);
+  await page.getByLabel('Email address').fill(email);
+  await page.getByRole('button', { name: 'Email me a code' }).click();
+  await page.getByLabel('6-digit code').fill(await readSignInCode(email, 2));
+  await page.getByRole('button', { name: 'Delete my account' }).click();
+
+  await expect(page.getByText('Your account is deleted')).toBeVisible();
+  expect((await request.get(`${apiUrl}/trips`, { headers })).status()).toBe(401);
+});
+
+test('a renewed guest gets the stops of a trip that the previous guest planned', async ({ page, request, preview }) => {
+  await saveRig(page);
+  const routeRequest = page.waitForRequest((sent) => sent.method() === 'POST' && sent.url().endsWith('/route'), {
+    timeout: 0,
+  });
+  await planTrip(page);
+  const { authorization } = (await routeRequest).headers();
+  await request.post(`${preview.apiUrl}/auth/sign-out`, { headers: { authorization } });
+
+  await page.reload();
+  const stopList = page.waitForResponse((response) => response.url().includes('/places/along') && response.ok(), {
+    timeout: 0,
+  });
+  await getTripCard(page, TRIP_TITLE).click();
+
+  expect((await (await stopList).json()).stops).not.toHaveLength(0);
 });

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useRoute } from '@react-navigation/native';
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { ConflictDialog } from '../features/account/components/ConflictDialog';
 import { Toast } from '../shared/components/Toast';
@@ -34,10 +34,12 @@ class ScreenErrorBoundary extends Component<ScreenLayoutProps, { hasFailed: bool
 /** Wraps every screen. The toast and dialog are inside it, since iOS presents modal screens above the root view. */
 export function ScreenLayout({ children }: ScreenLayoutProps): ReactElement {
   const isFocused = useIsFocused();
+  // Guidance shows the toast in its turn card, where it covers neither the HUD nor the map credit.
+  const hasOwnToast = useRoute().name === 'Navigation';
   return (
     <ScreenErrorBoundary>
       {children}
-      {isFocused && <Toast />}
+      {isFocused && !hasOwnToast && <Toast />}
       {isFocused && <ConflictDialog />}
     </ScreenErrorBoundary>
   );

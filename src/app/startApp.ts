@@ -14,6 +14,7 @@ import { startRouteMaintenance } from '../store/routes/startRouteMaintenance';
 import { startServerEvents } from '../store/serverEvents';
 import { hydrateSession } from '../store/session/sessionStore';
 import { startStopUpdates } from '../store/stops/startStopUpdates';
+import { startRouteRecovery } from '../store/sync/startRouteRecovery';
 import { startSync } from '../store/sync/startSync';
 import { hydrateTrips } from '../store/trips/tripStore';
 
@@ -36,6 +37,7 @@ export async function startApp(services: Services): Promise<Unsubscribe> {
     startEntitlementChecks(services.billing),
     startSync(),
     startRouteMaintenance(),
+    startRouteRecovery(),
     startStopUpdates(),
     startServerEvents(services.apiUrl),
     startGuidance(services),

@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { renderHook, screen } from '@testing-library/react-native';
 import { getIsPro } from '../store/entitlement/entitlementStore';
 import { useSavedGuidanceStore } from '../store/guidance/savedGuidance';
+import { useSavedProgressStore } from '../store/guidance/savedProgress';
 import { useRecentPlaces } from '../store/trips/recentPlaces';
 import { runSync } from '../testing/accountSteps';
 import { secureStorageItems } from '../testing/fakeServices';
@@ -46,13 +47,15 @@ test.each<[string, LaunchOptions['stack'], RegExp]>([
   ['overnight list', [{ name: 'Stops', params: { ...TRIP_PARAMS, category: 'overnight' } }], /Pine RV/],
   ['weather', [{ name: 'Stops', params: { ...TRIP_PARAMS, category: 'overnight' } }], /64°/],
   ['fuel list', [{ name: 'Stops', params: { ...TRIP_PARAMS, category: 'fuel' } }], /Mesa Fuel/],
+  ['detour', [{ name: 'Stops', params: { ...TRIP_PARAMS, category: 'fuel' } }], /1\.7\smi/],
   ['Explore search', [{ name: 'Explore' }], /Pine RV/],
   ['account', [{ name: 'Settings' }], /driver@example.com/],
   ['map preference', [{ name: 'Settings' }], /Match phone/],
 ])('the stored %s is shown offline', async (_name, stack, expectedText) => {
   await openFixture({ stack });
 
-  expect(await screen.findAllByText(expectedText)).not.toHaveLength(0);
+  // The conflict notice hides the screen under it from accessibility queries.
+  expect(await screen.findAllByText(expectedText, { includeHiddenElements: true })).not.toHaveLength(0);
 });
 
 test('the stored entitlement grants Pro', async () => {
@@ -68,6 +71,12 @@ test('the stored guidance state is loaded', async () => {
     nextStopId: 'destination',
     replannedRoute: { route: { routeId: 'route-2' } },
   });
+});
+
+test('the stored progress is loaded', async () => {
+  await openFixture();
+
+  expect(useSavedProgressStore.getState().progress).toMatchObject({ routeId: 'route-2', routeMile: 12.5 });
 });
 
 test('the stored recent places are loaded', async () => {
@@ -93,4 +102,10 @@ test('the stored outbox and deletion are sent with the stored token and cursor',
   expect(api.getRequests('GET /trips')[0].params).toEqual({ since: 2 });
   expect(api.getRequests('PUT /*')).toMatchObject([{ token, body: { title: 'Canyon week', baseRevision: 1 } }]);
   expect(api.getRequests('DELETE /trips/trip-2')).toMatchObject([{ token, params: { baseRevision: 1 } }]);
+});
+
+test('the stored revocation is sent', async () => {
+  const { api } = await openFixture({ isConnected: true });
+
+  expect(api.getRequests('POST /auth/sign-out')[0].token).toBe('token-signed-out');
 });

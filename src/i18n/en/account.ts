@@ -1,5 +1,5 @@
 export const account = {
-  sessionExpiredError: 'You’ve been signed out. Open Settings to sign in again.',
+  sessionExpiredError: 'You’ve been signed out. Sign in again under Account in Settings.',
   unsentWarning_one: '{{count}} change hasn’t synced yet and will be lost.',
   unsentWarning_other: '{{count}} changes haven’t synced yet and will be lost.',
   settings: {
@@ -40,7 +40,7 @@ export const account = {
     failed: 'We couldn’t sync',
     refused: '“{{title}}” is only on this phone',
     refusedToast: 'A change couldn’t be synced. Settings shows why.',
-    rigChanged: 'Your rig was changed on another phone',
+    routeRecovered: 'We planned “{{title}}” again with the latest map',
   },
   conflict: {
     copySuffix: ' (copy)',
@@ -51,6 +51,10 @@ export const account = {
     tripKept: {
       title: 'We kept a deleted trip',
       message: '“{{title}}” was deleted on one phone and changed on another, so it’s still in your trips.',
+    },
+    rigChanged: {
+      title: 'Your rig was changed',
+      message: 'It was edited on another phone. Routes are now checked against this rig.',
     },
     acknowledge: 'Got it',
     rigTitle: 'Which rig is right?',
@@ -76,7 +80,8 @@ export const account = {
     emailPlaceholder: 'name@example.com',
     emailInvalid: 'Enter an email address like name@example.com.',
     sendCode: 'Email me a code',
-    sendFailed: 'No code was sent',
+    sendFailed: 'We couldn’t send a code',
+    haveCode: 'I already have a code',
     codeHeadline: 'Check your email',
     codeIntroduction: 'Enter the 6-digit code we sent.',
     change: 'Change',
@@ -90,8 +95,9 @@ export const account = {
     done: 'Signed in as {{email}}',
     switchTitle: 'Switch accounts?',
     switchMessage: 'The rig and trips of {{email}} will be removed from this phone.',
-    switchConfirm: 'Switch anyway',
+    switchConfirm: 'Switch accounts',
   },
+  onboarding: { currentAccount: 'Your account is {{email}}.' },
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',

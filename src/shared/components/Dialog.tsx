@@ -3,10 +3,12 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
-import { ModalLayer } from './ModalLayer';
+import { InlineLayer, ModalLayer } from './ModalLayer';
 
 export interface DialogProps {
   isVisible: boolean;
+  /** For a dialog that opens without a press. Its parent must fill the screen. */
+  isInline?: boolean;
   title: string;
   message: string;
   /** Buttons that stay visible while the content scrolls. */
@@ -16,9 +18,10 @@ export interface DialogProps {
   children?: ReactNode;
 }
 
-export function Dialog({ isVisible, title, message, actions, onClose, children }: DialogProps): ReactElement {
+export function Dialog({ isVisible, isInline, title, message, actions, onClose, children }: DialogProps): ReactElement {
+  const Layer = isInline ? InlineLayer : ModalLayer;
   return (
-    <ModalLayer isVisible={isVisible} onClose={onClose} justifyContent="center">
+    <Layer isVisible={isVisible} onClose={onClose} justifyContent="center">
       <Card role="alertdialog" aria-label={title} style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.content}>
           <AppText role="heading" variant="title">
@@ -29,7 +32,7 @@ export function Dialog({ isVisible, title, message, actions, onClose, children }
         </ScrollView>
         {actions}
       </Card>
-    </ModalLayer>
+    </Layer>
   );
 }
 

@@ -10,10 +10,12 @@ import {
   renameTrip,
   renderSignedIn,
   runSync,
+  setConnected,
   TRIP,
 } from '../../testing/accountSteps';
 import { buildPlannedTrip, buildRoute, KINGMAN } from '../../testing/builders';
 import { fakeAccountServer, SIGN_IN_CODE } from '../../testing/fakeAccountServer';
+import { FakeRecordTable } from '../../testing/fakeRecordTable';
 import { secureStorageItems } from '../../testing/fakeServices';
 import { renderApp, restartApp } from '../../testing/renderApp';
 import { getRig } from '../rig/rigStore';
@@ -27,6 +29,10 @@ import { useSessionStore } from './sessionStore';
 
 function getToken() {
   return useSessionStore.getState().credentials!.token;
+}
+
+function expectRevoked(token: string) {
+  return waitFor(() => expect(sendWithToken({ url: '/trips' }, token)).rejects.toMatchObject({ status: 401 }));
 }
 
 async function signInAndSync(email: string) {
@@ -82,13 +88,46 @@ test('an edit made while the session was expired is sent after signing in again'
   expect(listServerTitles()).toEqual(['Edited']);
 });
 
+test('signing in to a server restored from a backup sends the edits that it lost', async () => {
+  await renderSignedIn({ trips: [TRIP, { ...TRIP, id: 'trip-2', title: 'Lake weekend' }] });
+  await renameTrip('Edited');
+  await runSync();
+  const restoredTrips = new FakeRecordTable();
+  restoredTrips.saveRow(TRIP.id, 1, TRIP);
+  fakeAccountServer.getAccount(EMAIL).trips = restoredTrips;
+  await expireSession();
+
+  await signInAndSync(EMAIL);
+
+  expect(listServerTitles()).toEqual(['Canyon week', 'Edited (copy)', 'Lake weekend']);
+});
+
 test('signing out revokes the token', async () => {
   await renderSignedIn();
   const token = getToken();
 
   await act(signOut);
 
-  await expect(sendWithToken({ url: '/trips' }, token)).rejects.toMatchObject({ status: 401 });
+  await expectRevoked(token);
+});
+
+test('an offline sign-out revokes the token after a restart with a connection', async () => {
+  await setConnected(await renderSignedIn(), false);
+  const token = getToken();
+  await act(signOut);
+
+  await restartApp();
+
+  await expectRevoked(token);
+});
+
+test('signing in over a valid session revokes its token', async () => {
+  await renderSignedIn();
+  const token = getToken();
+
+  await signInAndSync(OTHER_EMAIL);
+
+  await expectRevoked(token);
 });
 
 test('signing out and in again restores the trips', async () => {

@@ -5,6 +5,7 @@ import { resetPersistedStores } from '../persistedStore';
 import { eraseRecords } from '../storage';
 import { useTripStore } from '../trips/tripStore';
 import { runWithSessionLock } from './acquireCredentials';
+import { queueRevocation } from './revocations';
 import { runWithToken, sendWithToken } from './sendRequest';
 import { removeCredentials, saveSession, useAccountStore, useSessionStore } from './sessionStore';
 
@@ -41,6 +42,9 @@ export function signIn(data: VerifyRequest): Promise<void> {
       { method: 'POST', url: '/auth/verify', data },
       credentials?.token ?? guidanceToken,
     );
+    if (useAccountStore.getState().email !== null) {
+      await queueRevocation();
+    }
     if (isOtherAccount(session.email)) {
       await eraseAccountData();
     }
@@ -48,15 +52,9 @@ export function signIn(data: VerifyRequest): Promise<void> {
   });
 }
 
-/** Also works offline: the only copy of the token is erased, and the server's session expires unused. */
+/** Also works offline. The next sync revokes the server's session. */
 export function signOut(): Promise<void> {
-  return runWithSessionLock(() => {
-    const { credentials } = useSessionStore.getState();
-    if (credentials !== null) {
-      sendWithToken({ method: 'POST', url: '/auth/sign-out' }, credentials.token).catch(() => undefined);
-    }
-    return eraseAccountData();
-  });
+  return runWithSessionLock(() => queueRevocation().then(eraseAccountData));
 }
 
 /** Erases nothing on the phone unless the server confirms the deletion. */

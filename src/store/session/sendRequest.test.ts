@@ -1,6 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { expireSession, renameTrip, renderSignedIn, runSync, TRIP } from '../../testing/accountSteps';
 import { HOLBROOK, KINGMAN } from '../../testing/builders';
+import { fakeAccountServer } from '../../testing/fakeAccountServer';
 import { buildHttpError } from '../../testing/fakeApi';
 import { renderApp } from '../../testing/renderApp';
 import { useGuidedTripStore } from '../guidance/guidedTrip';
@@ -49,13 +50,23 @@ test('a request with an expired session asks the driver to sign in', async () =>
   await renderSignedIn();
   await expireSession();
 
-  await expect(sendRequest(ROUTE_REQUEST)).rejects.toThrow('Open Settings to sign in again');
+  await expect(sendRequest(ROUTE_REQUEST)).rejects.toThrow('Sign in again');
 });
 
 test('guidance still gets a route with an expired session', async () => {
   await expireDuringGuidance();
 
   expect(await sendRequest(ROUTE_REQUEST)).toMatchObject({ routeId: 'planned-route-1' });
+});
+
+test('the token that guidance uses is renewed after a 401', async () => {
+  const { api } = await expireDuringGuidance();
+  // This handler responds with 401 to an expired token.
+  api.setHandler('POST /route', fakeAccountServer.handlers['GET /rigs']);
+  await sendRequest(ROUTE_REQUEST);
+  fakeAccountServer.expireSessions();
+
+  await act(() => expect(sendRequest(ROUTE_REQUEST)).resolves.toBeDefined());
 });
 
 test('no trip is sent with the token that guidance uses', async () => {

@@ -10,6 +10,10 @@ export function sendWithToken<ResponseBody>(config: AxiosRequestConfig, token: s
   return sendPublicRequest({ ...config, headers: token === null ? {} : { Authorization: `Bearer ${token}` } });
 }
 
+export function isUnauthorized(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 401;
+}
+
 async function acquireToken({ url }: AxiosRequestConfig): Promise<string> {
   // A driver cannot sign in while driving, and still needs a new route after a missed turn.
   if (url === '/route' && getIsSessionExpired() && getIsGuidanceRunning()) {
@@ -20,7 +24,8 @@ async function acquireToken({ url }: AxiosRequestConfig): Promise<string> {
 
 function discardToken(token: string): Promise<void> {
   return runWithSessionLock(async () => {
-    if (useSessionStore.getState().credentials?.token === token) {
+    const { credentials, guidanceToken } = useSessionStore.getState();
+    if (token === (credentials?.token ?? guidanceToken)) {
       await removeCredentials();
     }
   });
@@ -35,7 +40,7 @@ export async function runWithToken<Result>(
   try {
     return await send(token);
   } catch (error) {
-    if (!(error instanceof ApiError && error.status === 401)) {
+    if (!isUnauthorized(error)) {
       throw error;
     }
     await discardToken(token);

@@ -2,7 +2,8 @@ import { create } from 'zustand';
 import type { SecureStorageService } from '../../shared/services/device';
 import { createPersistedStore } from '../persistedStore';
 
-const SECURE_STORAGE_KEY = 'credentials';
+const CREDENTIALS_KEY = 'credentials';
+const UNREVOKED_TOKENS_KEY = 'unrevoked-tokens';
 
 export interface Credentials {
   accountId: string;
@@ -20,6 +21,8 @@ interface SessionState {
   credentials: Credentials | null;
   /** A guest's token that plans routes during guidance while the account's session is expired. */
   guidanceToken: string | null;
+  /** Tokens of signed-out sessions that the server may still accept. */
+  unrevokedTokens: string[];
   /** Incremented when the account's data is erased. Work that began in an earlier generation must store nothing. */
   generation: number;
   isErasing: boolean;
@@ -31,17 +34,23 @@ export const useAccountStore = createPersistedStore<Account>('device/account', {
 export const useSessionStore = create<SessionState>(() => ({
   credentials: null,
   guidanceToken: null,
+  unrevokedTokens: [],
   generation: 0,
   isErasing: false,
 }));
 
 let credentialStorage: SecureStorageService;
 
+async function readSecureItem<Value>(key: string): Promise<Value | null> {
+  const json = await credentialStorage.getItem(key);
+  return json === null ? null : (JSON.parse(json) as Value);
+}
+
 /** Requires a hydrated `useAccountStore`. */
 export async function hydrateSession(secureStorage: SecureStorageService): Promise<void> {
   credentialStorage = secureStorage;
-  const json = await secureStorage.getItem(SECURE_STORAGE_KEY);
-  const credentials = json === null ? null : (JSON.parse(json) as Credentials);
+  useSessionStore.setState({ unrevokedTokens: (await readSecureItem<string[]>(UNREVOKED_TOKENS_KEY)) ?? [] });
+  const credentials = await readSecureItem<Credentials>(CREDENTIALS_KEY);
   // The iOS keychain keeps the credentials of an earlier installation.
   if (credentials?.accountId === useAccountStore.getState().accountId) {
     useSessionStore.setState({ credentials });
@@ -50,14 +59,19 @@ export async function hydrateSession(secureStorage: SecureStorageService): Promi
 
 export async function saveSession({ accountId, token }: Credentials, email: string | null): Promise<void> {
   const credentials = { accountId, token };
-  await credentialStorage.setItem(SECURE_STORAGE_KEY, JSON.stringify(credentials));
+  await credentialStorage.setItem(CREDENTIALS_KEY, JSON.stringify(credentials));
   useSessionStore.setState({ credentials, guidanceToken: null });
   useAccountStore.setState({ accountId, email });
 }
 
 export async function removeCredentials(): Promise<void> {
   useSessionStore.setState({ credentials: null, guidanceToken: null });
-  await credentialStorage.removeItem(SECURE_STORAGE_KEY);
+  await credentialStorage.removeItem(CREDENTIALS_KEY);
+}
+
+export async function saveUnrevokedTokens(unrevokedTokens: string[]): Promise<void> {
+  useSessionStore.setState({ unrevokedTokens });
+  await credentialStorage.setItem(UNREVOKED_TOKENS_KEY, JSON.stringify(unrevokedTokens));
 }
 
 /** The signed-in driver's address, also while the session is expired. Null for a guest. */

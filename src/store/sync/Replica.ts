@@ -92,4 +92,11 @@ export class Replica<Content extends object> {
       await this.storage.writeCheckpoint(this.checkpoint);
     }
   }
+
+  /** Makes the next pull complete. */
+  async resetCursor(): Promise<void> {
+    if (this.checkpoint !== null) {
+      await this.saveCursor(this.checkpoint.accountId, 0);
+    }
+  }
 }

@@ -1,9 +1,11 @@
 import type { RigProfile } from '../../shared/api/types';
 import { createPersistedStore } from '../persistedStore';
+import { hasSameContent } from './hasSameContent';
 
 export type Conflict =
   | { kind: 'tripCopied'; title: string; copyTitle: string }
   | { kind: 'tripKept'; title: string }
+  | { kind: 'rigChanged' }
   | { kind: 'rigReplaced'; replacedRig: RigProfile };
 
 const useConflictStore = createPersistedStore<{ conflicts: Conflict[] }>('account/conflicts', { conflicts: [] });
@@ -13,8 +15,12 @@ export function useNextConflict(): Conflict | undefined {
   return useConflictStore((state) => state.conflicts[0]);
 }
 
+/** Does nothing if an equal conflict is already waiting. */
 export function addConflict(conflict: Conflict): void {
-  useConflictStore.setState(({ conflicts }) => ({ conflicts: [...conflicts, conflict] }));
+  const { conflicts } = useConflictStore.getState();
+  if (!conflicts.some((other) => hasSameContent(other, conflict))) {
+    useConflictStore.setState({ conflicts: [...conflicts, conflict] });
+  }
 }
 
 export function dismissConflict(conflict: Conflict): void {

@@ -11,6 +11,7 @@ import type { Refusal } from './types';
 export interface AccountSync {
   syncRecords(): Promise<Refusal[]>;
   recordDeletions(): Promise<void>;
+  resetCursor(): Promise<void>;
   listUnsentIds(): string[];
 }
 
@@ -46,6 +47,11 @@ export function createAccountSync(signal: AbortSignal): AccountSync {
     async recordDeletions() {
       await stateLoading;
       await trips.recordDeletions();
+    },
+
+    async resetCursor() {
+      await stateLoading;
+      await trips.resetCursor();
     },
 
     listUnsentIds: () => [...rigs.listUnsentIds(), ...trips.listUnsentIds()],

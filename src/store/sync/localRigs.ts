@@ -1,6 +1,4 @@
-import { t } from '../../i18n';
 import type { RigProfile } from '../../shared/api/types';
-import { showToast } from '../../shared/toast';
 import { getIsGuidanceRunning } from '../guidance/guidedTrip';
 import { getRig, requireRig, saveRig } from '../rig/rigStore';
 import { addConflict } from './conflictStore';
@@ -27,7 +25,7 @@ function replaceRig(remoteRig: RigProfile): void {
   if (localRig?.id !== remoteRig.id) {
     recordConflict(localRig, remoteRig);
   } else if (!isSameVehicle(localRig, remoteRig)) {
-    showToast({ message: t('account.sync.rigChanged') });
+    addConflict({ kind: 'rigChanged' });
   }
   saveRig(remoteRig);
 }

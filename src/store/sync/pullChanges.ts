@@ -5,10 +5,13 @@ import type { RecordVersion, RemoteCollection } from './types';
 /** Applies another phone's change. An edit wins over a deletion. Resolves with false if the change has to wait. */
 async function applyRemoteChange<Content extends object>(
   replica: Replica<Content>,
-  { id, content: remoteContent }: RecordVersion<Content>,
+  { id, revision, content: remoteContent }: RecordVersion<Content>,
 ): Promise<boolean> {
   const localContent = replica.getContent(id);
-  const isConflict = !hasSameContent(localContent, replica.getEntry(id).base.content);
+  const { base } = replica.getEntry(id);
+  // A server that was restored from a backup can hold a version that lacks the base's edits.
+  const isRolledBack = revision <= base.revision;
+  const isConflict = isRolledBack || !hasSameContent(localContent, base.content);
   if ((isConflict || remoteContent === null) && replica.local.isInUse(id)) {
     return false;
   }

@@ -20,6 +20,8 @@ import { deleteTrip, getTrip, saveTrip } from '../trips/tripStore';
 const putTrip = fakeAccountServer.handlers['PUT /trips'];
 const SECOND_TRIP = buildTrip({ id: 'trip-2', title: 'Lake weekend' });
 
+afterEach(() => jest.useRealTimers());
+
 function rejectTitle(api: FakeApi, title: string, status: number) {
   api.setHandler('PUT /trips', (request) => {
     if (request.body.title === title) {
@@ -49,6 +51,17 @@ test.each<[string, (app: RenderedApp) => unknown]>([
   await trigger(app);
 
   expect(await screen.findByText('Lake weekend')).toBeOnTheScreen();
+});
+
+test('a change that the WebSocket does not report is pulled within 5 minutes', async () => {
+  jest.useFakeTimers({ advanceTimers: true });
+  await renderSignedIn();
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  writeFromOtherPhone('trips', SECOND_TRIP.id, SECOND_TRIP);
+
+  await act(() => jest.advanceTimersByTimeAsync(5 * 60_000));
+
+  expect(getTrip(SECOND_TRIP.id)).toEqual(SECOND_TRIP);
 });
 
 test('a trip deleted on another phone is removed', async () => {

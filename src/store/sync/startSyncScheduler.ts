@@ -6,7 +6,8 @@ import { showToast } from '../../shared/toast';
 import { getIsGuidanceRunning, useGuidedTripStore } from '../guidance/guidedTrip';
 import { useRigStore } from '../rig/rigStore';
 import { subscribeToServerEvents } from '../serverEvents';
-import { getIsSessionExpired, useAccountStore } from '../session/sessionStore';
+import { sendRevocations } from '../session/revocations';
+import { getIsSessionExpired, useAccountStore, useSessionStore } from '../session/sessionStore';
 import { useTripStore } from '../trips/tripStore';
 import { createAccountSync } from './createAccountSync';
 import { useSyncStatusStore, type SyncStatus } from './syncStatus';
@@ -15,6 +16,8 @@ import type { Refusal } from './types';
 /** Edits within this time become one write. */
 const EDIT_DEBOUNCE_MS = 500;
 const RETRY_INTERVAL_MS = 30_000;
+/** A WebSocket can lose its connection without closing, as on a change of network. */
+const POLL_INTERVAL_MS = 5 * 60_000;
 
 export interface SyncScheduler {
   /** Resolves after a sync that began after the call. The outcome is in `useSyncStatusStore`. */
@@ -57,7 +60,11 @@ export function startSyncScheduler(): SyncScheduler {
 
   async function runSync(): Promise<void> {
     isSyncQueued = false;
-    if (!getIsOffline() && !getIsSessionExpired()) {
+    if (getIsSessionExpired()) {
+      // Sessions are revoked after the server is restored from a backup, which invalidates the cursor.
+      await accountSync.resetCursor();
+    } else if (!getIsOffline()) {
+      void sendRevocations();
       const refusals = await accountSync.syncRecords();
       announceNewRefusals(refusals);
       publishStatus({ refusals, errorMessage: null });
@@ -97,6 +104,7 @@ export function startSyncScheduler(): SyncScheduler {
     useRigStore.subscribe(handleLocalChange),
     useTripStore.subscribe(handleLocalChange),
     useAccountStore.subscribe(handleNewSession),
+    useSessionStore.subscribe(() => requestSyncIf(getIsSessionExpired())),
     useConnectionStore.subscribe((state, previousState) =>
       requestSyncIf(selectIsOffline(previousState) && !selectIsOffline(state)),
     ),
@@ -106,6 +114,7 @@ export function startSyncScheduler(): SyncScheduler {
     focusManager.subscribe(() => void requestSync()),
   ];
   const retryTimer = setInterval(() => requestSyncIf(hasSyncFailed()), RETRY_INTERVAL_MS);
+  const pollTimer = setInterval(() => void requestSync(), POLL_INTERVAL_MS);
 
   recordLocalChanges();
   void requestSync();
@@ -115,6 +124,7 @@ export function startSyncScheduler(): SyncScheduler {
       abortController.abort();
       clearTimeout(debounceTimer);
       clearInterval(retryTimer);
+      clearInterval(pollTimer);
       unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
       useSyncStatusStore.setState(useSyncStatusStore.getInitialState());
     },

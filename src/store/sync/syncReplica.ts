@@ -29,7 +29,7 @@ export async function syncReplica<Content extends object>(
   let failures = await exchangeChanges(replica, remote, accountId);
   if (failures.some(isConflict)) {
     // A complete list has the conflicting version even if the server was restored from a backup.
-    await replica.saveCursor(accountId, 0);
+    await replica.resetCursor();
     failures = await exchangeChanges(replica, remote, accountId);
   }
   const retryableFailure = failures.find((failure) => isConflict(failure) || failure.error.status >= 500);

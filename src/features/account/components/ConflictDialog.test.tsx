@@ -31,6 +31,11 @@ async function editRigOnBothPhones() {
   await runSync();
 }
 
+async function changeHeightOnOtherPhone(heightIn: number) {
+  writeFromOtherPhone('rigs', 'rig-1', buildRig({ heightIn }));
+  await runSync();
+}
+
 test('edits on two phones keep both versions', async () => {
   await renderSignedIn();
 
@@ -130,11 +135,22 @@ test('a guest with the same measurements adopts the rig of the account unasked',
   expect(screen.queryByText('Which rig is right?')).toBeNull();
 });
 
-test('a rig change from another phone is announced', async () => {
+test('a rig change from another phone is shown with its values, also after a restart', async () => {
   await renderSignedIn();
-  writeFromOtherPhone('rigs', 'rig-1', buildRig({ heightIn: 144 }));
+  await changeHeightOnOtherPhone(144);
 
-  await runSync();
+  await restartApp();
 
-  expect(screen.getByText('Your rig was changed on another phone')).toBeOnTheScreen();
+  expect(screen.getByText('Your rig was changed')).toBeOnTheScreen();
+  expect(screen.getByText(/^12′(\s0″)? high/)).toBeOnTheScreen();
+});
+
+test('several rig changes are acknowledged at once', async () => {
+  const { user } = await renderSignedIn();
+  await changeHeightOnOtherPhone(144);
+  await changeHeightOnOtherPhone(146);
+
+  await user.press(screen.getByRole('button', { name: 'Got it' }));
+
+  expect(screen.queryByText('Your rig was changed')).toBeNull();
 });

@@ -1,19 +1,32 @@
 import { useRoute } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { t } from '../../../i18n';
 import type { RigProfile } from '../../../shared/api/types';
 import { Button } from '../../../shared/components/Button';
 import { Dialog } from '../../../shared/components/Dialog';
+import { ListGroup } from '../../../shared/components/ListGroup';
+import { ListRow } from '../../../shared/components/ListRow';
 import { useGuidedTripStore } from '../../../store/guidance/guidedTrip';
 import { useRig } from '../../../store/rig/rigStore';
-import { dismissConflict, useNextConflict } from '../../../store/sync/conflictStore';
+import { dismissConflict, useNextConflict, type Conflict } from '../../../store/sync/conflictStore';
 import { saveRigValues } from '../../../store/sync/localRigs';
 import { canInterruptScreen } from '../utils/canInterruptScreen';
+import { listRigFacts } from '../utils/listRigFacts';
 import { RigChoices } from './RigChoices';
+
+function describeConflict(conflict: Exclude<Conflict, { kind: 'rigReplaced' }>): string {
+  switch (conflict.kind) {
+    case 'tripCopied':
+      return t('account.conflict.tripCopied.message', conflict);
+    case 'tripKept':
+      return t('account.conflict.tripKept.message', conflict);
+    case 'rigChanged':
+      return t('account.conflict.rigChanged.message');
+  }
+}
 
 /** Tells the driver of each sync conflict in turn, but not while driving. */
 export function ConflictDialog(): ReactElement | null {
-  const { t } = useTranslation();
   const route = useRoute();
   const conflict = useNextConflict();
   const rig = useRig();
@@ -36,6 +49,7 @@ export function ConflictDialog(): ReactElement | null {
     return (
       <Dialog
         isVisible
+        isInline
         title={t('account.conflict.rigTitle')}
         message={t('account.conflict.rigMessage')}
         actions={
@@ -59,14 +73,22 @@ export function ConflictDialog(): ReactElement | null {
   return (
     <Dialog
       isVisible
+      isInline
       title={t(`account.conflict.${conflict.kind}.title`)}
-      message={
-        conflict.kind === 'tripCopied'
-          ? t('account.conflict.tripCopied.message', conflict)
-          : t('account.conflict.tripKept.message', conflict)
-      }
+      message={describeConflict(conflict)}
       actions={<Button label={t('account.conflict.acknowledge')} onPress={resolveConflict} />}
       onClose={resolveConflict}
-    />
+    >
+      {conflict.kind === 'rigChanged' && (
+        <ListGroup>
+          <ListRow
+            icon="rv-truck"
+            iconColor="accent"
+            label={rig.name}
+            description={listRigFacts(rig, rig.units).join(' · ')}
+          />
+        </ListGroup>
+      )}
+    </Dialog>
   );
 }

@@ -3,11 +3,11 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { describeError } from '../../../shared/api/ApiError';
 import { BackButton } from '../../../shared/components/BackButton';
 import { Banner } from '../../../shared/components/Banner';
 import { Button } from '../../../shared/components/Button';
 import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
-import { ErrorCard } from '../../../shared/components/ErrorCard';
 import { Screen } from '../../../shared/components/Screen';
 import { TextField } from '../../../shared/components/TextField';
 import { isOtherAccount, requestSignInCode } from '../../../store/session/accountActions';
@@ -40,7 +40,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
     codeRequest.mutate({ email }, { onSuccess: () => onCodeSent(email) });
   };
   const submitForm = handleSubmit(({ email }) => {
-    if (isOtherAccount(email) && unsentCount > 0) {
+    if (isOtherAccount(email)) {
       setUnconfirmedEmail(email);
     } else if (!codeRequest.isPending) {
       sendCode(email);
@@ -81,19 +81,26 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
         onSubmitEditing={() => void submitForm()}
       />
       {codeRequest.isError && serverMessage === undefined && (
-        <ErrorCard title={t('account.signIn.sendFailed')} error={codeRequest.error} />
+        <Banner tone="error" title={t('account.signIn.sendFailed')} message={describeError(codeRequest.error)}>
+          {/* A code can arrive despite a lost response, and an earlier one stays valid after a rate limit. */}
+          <Button
+            variant="outlined"
+            label={t('account.signIn.haveCode')}
+            onPress={() => onCodeSent(codeRequest.variables.email)}
+          />
+        </Banner>
       )}
       {unconfirmedEmail !== null && accountEmail !== null && (
         <ConfirmDialog
           isVisible
-          isDestructive
+          isDestructive={unsentCount > 0}
           title={t('account.signIn.switchTitle')}
           message={t('account.signIn.switchMessage', { email: accountEmail })}
           confirmLabel={t('account.signIn.switchConfirm')}
           onConfirm={() => sendCode(unconfirmedEmail)}
           onCancel={() => setUnconfirmedEmail(null)}
         >
-          <Banner tone="warning" title={t('account.unsentWarning', { count: unsentCount })} />
+          {unsentCount > 0 && <Banner tone="warning" title={t('account.unsentWarning', { count: unsentCount })} />}
         </ConfirmDialog>
       )}
     </Screen>

@@ -1,29 +1,15 @@
 import type { ReactElement } from 'react';
 import { t } from '../../../i18n';
-import type { RigProfile, UnitSystem } from '../../../shared/api/types';
+import type { RigProfile } from '../../../shared/api/types';
 import { RadioRow } from '../../../shared/components/ChoiceRows';
 import { ListGroup } from '../../../shared/components/ListGroup';
-import { formatRigDimensions } from '../../../shared/format/dimensions';
-import { formatDistance } from '../../../shared/format/travel';
+import { listRigFacts } from '../utils/listRigFacts';
 
 const RIG_SOURCES = ['phoneRig', 'accountRig'] as const;
 
 interface RigChoicesProps extends Record<(typeof RIG_SOURCES)[number], RigProfile> {
   selectedRig: RigProfile | null;
   onSelect: (rig: RigProfile) => void;
-}
-
-function listRigFacts(rig: RigProfile, units: UnitSystem): string[] {
-  const dimensions = formatRigDimensions(rig, units);
-  return [
-    t('account.conflict.height', dimensions),
-    t('account.conflict.length', dimensions),
-    t('account.conflict.width', dimensions),
-    dimensions.weight,
-    t(`rig.fuelTypes.${rig.fuelType}`),
-    t('account.conflict.range', { range: formatDistance(rig.rangeMi, units) }),
-    t(rig.isTowing ? 'account.conflict.towing' : 'account.conflict.notTowing'),
-  ];
 }
 
 /** Two versions of the rig, each described by its name and by what differs. */

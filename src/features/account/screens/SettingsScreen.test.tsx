@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { usePreferencesStore } from '../../../store/preferences';
 import { getTrip } from '../../../store/trips/tripStore';
-import { listServerTitles, renameTrip, renderSignedIn, setConnected, TRIP } from '../../../testing/accountSteps';
+import {
+  expireSession,
+  listServerTitles,
+  renameTrip,
+  renderSignedIn,
+  setConnected,
+  TRIP,
+} from '../../../testing/accountSteps';
 import { buildPlannedTrip, buildRoute } from '../../../testing/builders';
 import { renderApp, restartApp } from '../../../testing/renderApp';
 
@@ -78,6 +85,15 @@ test('a confirmed sign-out returns to onboarding, also offline', async () => {
   await app.user.press(screen.getByRole('button', { name: 'Sign out anyway' }));
 
   expect(await screen.findByLabelText('Rig name')).toHaveDisplayValue('');
+});
+
+test('an open dialog does not cover Sign in when the session expires', async () => {
+  const { user } = await renderSignedIn(SETTINGS);
+  await user.press(screen.getByRole('button', { name: /Sign out/ }));
+
+  await expireSession();
+
+  expect(screen.queryByText('Sign out?', { includeHiddenElements: true })).toBeNull();
 });
 
 test('deleting the account empties the server and the phone', async () => {

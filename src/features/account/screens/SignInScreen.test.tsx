@@ -12,7 +12,7 @@ import {
 } from '../../../testing/accountSteps';
 import { buildRig } from '../../../testing/builders';
 import { SIGN_IN_CODE } from '../../../testing/fakeAccountServer';
-import { buildHttpError } from '../../../testing/fakeApi';
+import { buildHttpError, buildNetworkError } from '../../../testing/fakeApi';
 import { renderApp, type RenderedApp } from '../../../testing/renderApp';
 
 const SIGNED_IN_TEXT = `Signed in as ${EMAIL}`;
@@ -54,6 +54,17 @@ test('a rate limit shows the message of the server', async () => {
   await submitEmail(app);
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+test('a code that arrives despite a lost response can be entered', async () => {
+  const app = await renderSignIn();
+  app.api.setHandler('POST /auth/code', () => Promise.reject(buildNetworkError()));
+  await submitEmail(app);
+
+  await app.user.press(await screen.findByRole('button', { name: 'I already have a code' }));
+  await typeCode(app);
+
+  expect(await screen.findByText(SIGNED_IN_TEXT)).toBeOnTheScreen();
 });
 
 test('the sixth digit signs in and moves the trips of the guest into the account', async () => {
@@ -122,6 +133,12 @@ test('signing in from onboarding opens the trips of the account', async () => {
   expect(await screen.findByText('Canyon week')).toBeOnTheScreen();
 });
 
+test('onboarding names an account that has no rig yet', async () => {
+  await renderSignedIn({ rig: null, trips: [] });
+
+  expect(screen.getByRole('link', { name: `Your account is ${EMAIL}. Change` })).toBeOnTheScreen();
+});
+
 test('another address after an expired session asks before unsent changes are lost', async () => {
   const app = await renderSignedIn();
   await expireSession();
@@ -131,4 +148,13 @@ test('another address after an expired session asks before unsent changes are lo
 
   expect(screen.getByText('1 change hasn’t synced yet and will be lost.')).toBeOnTheScreen();
   expect(app.api.getRequests('POST /auth/code')).toEqual([]);
+});
+
+test('another address asks before synced trips are removed from the phone', async () => {
+  const app = await renderSignedIn();
+  await expireSession();
+
+  await submitEmail(app, OTHER_EMAIL);
+
+  expect(screen.getByText(`The rig and trips of ${EMAIL} will be removed from this phone.`)).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import { AppPressable } from '../../../shared/components/AppPressable';
 import { AppText } from '../../../shared/components/AppText';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { sizes, spacing } from '../../../shared/theme';
+import { useAccountEmail } from '../../../store/session/sessionStore';
 import { RigForm } from '../components/RigForm';
 import { useRigForm } from '../hooks/useRigForm';
 
@@ -12,14 +13,15 @@ import { useRigForm } from '../hooks/useRigForm';
 export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): ReactElement {
   const { t } = useTranslation();
   const form = useRigForm();
+  const email = useAccountEmail();
   const introduction = (
     <View>
       <AppText color="textSecondary">{t('rig.introduction')}</AppText>
       <AppPressable role="link" onPress={() => navigation.navigate('SignIn')} style={styles.link}>
         <AppText variant="label" color="textSecondary">
-          {t('rig.haveAccount')}{' '}
+          {email === null ? t('rig.haveAccount') : t('account.onboarding.currentAccount', { email })}{' '}
           <AppText variant="labelStrong" color="accent">
-            {t('rig.signIn')}
+            {t(email === null ? 'rig.signIn' : 'account.signIn.change')}
           </AppText>
         </AppText>
       </AppPressable>
