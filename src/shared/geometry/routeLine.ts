@@ -3,6 +3,7 @@ import type { Coordinate, Route } from '../api/types';
 import { METERS_PER_MILE } from '../format/units';
 import { getBounds, type Bounds } from './bounds';
 import { measureDistanceM } from './distance';
+import { findIntervalIndex } from './findIntervalIndex';
 
 const POLYLINE_PRECISION = 6;
 
@@ -43,17 +44,7 @@ export function getRouteLine(route: Route): RouteLine {
 
 /** The index of the first point of the segment that contains `routeMile`. */
 export function findSegmentIndex({ miles }: RouteLine, routeMile: number): number {
-  let lowIndex = 0;
-  let highIndex = miles.length - 2;
-  while (lowIndex < highIndex) {
-    const middleIndex = Math.ceil((lowIndex + highIndex) / 2);
-    if (miles[middleIndex] <= routeMile) {
-      lowIndex = middleIndex;
-    } else {
-      highIndex = middleIndex - 1;
-    }
-  }
-  return lowIndex;
+  return findIntervalIndex(miles, routeMile);
 }
 
 /** A mile outside the route gives its nearer end. */
