@@ -21,10 +21,14 @@ export function formatInches(totalInches: number, units: UnitSystem, style: 'wor
   return inches === 0 ? t('units.feet', { value: feet }) : t('units.feetAndInches', { feet, inches });
 }
 
-/** A height or width limit, rounded down so that it is never overstated. */
-export function formatClearance(clearanceIn: number, units: UnitSystem): string {
+/** Rounds a height or width restriction down to a whole inch or centimeter. The result is in inches. */
+export function roundDownClearance(clearanceIn: number, units: UnitSystem): number {
   const stepIn = units === 'metric' ? INCHES_PER_CENTIMETER : 1;
-  return formatInches(Math.floor(clearanceIn / stepIn + ROUNDING_EPSILON) * stepIn, units);
+  return Math.floor(clearanceIn / stepIn + ROUNDING_EPSILON) * stepIn;
+}
+
+export function formatClearance(clearanceIn: number, units: UnitSystem): string {
+  return formatInches(roundDownClearance(clearanceIn, units), units);
 }
 
 export function formatLength(lengthFt: number, units: UnitSystem): string {
