@@ -1,5 +1,5 @@
 import type { Locator } from '@playwright/test';
-import { planTrip, saveRig } from './steps';
+import { DEFAULT_RIG_FIELDS, planTrip, saveRig } from './steps';
 import { expect, test } from './support/fixtures';
 
 const DRAG_STEP_COUNT = 10;
@@ -31,6 +31,16 @@ test('a driver saves a rig, plans Denver to Moab, adds a stop and finds it after
   await page.reload();
   await page.getByText('Denver to Moab').click();
   await expect(page.getByRole('button', { name: /, Fuel · Mile \d+$/ })).toBeVisible();
+});
+
+test('the return key moves through every input of the rig form', async ({ page }) => {
+  await page.goto('/');
+  await page.getByLabel('Rig name').click();
+
+  for (const label of Object.keys(DEFAULT_RIG_FIELDS)) {
+    await expect(page.getByLabel(label)).toBeFocused();
+    await page.keyboard.press('Enter');
+  }
 });
 
 test('acceptance check 11: swiping a trip and confirming shows the empty state', async ({ page }) => {

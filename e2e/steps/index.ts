@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
-/** Field values by label. */
-const DEFAULT_RIG_FIELDS = {
+/** Field values by label, in the order of the form. */
+export const DEFAULT_RIG_FIELDS = {
   'Rig name': 'Big Blue',
   'Height in feet': '12',
   'Height in inches': '6',

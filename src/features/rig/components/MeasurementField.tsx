@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
@@ -17,16 +17,27 @@ import { NumberInput } from './NumberInput';
 
 interface MeasurementFieldProps {
   name: MeasurementName;
+  label: string;
   control: RigFormState['control'];
   focusedName: MeasurementName | null;
   onFocusChange: (name: MeasurementName, isFocused: boolean) => void;
+  /** Called by the return key of the field's last input. */
+  onNext?: () => void;
 }
 
-export function MeasurementField({ name, control, focusedName, onFocusChange }: MeasurementFieldProps): ReactElement {
+export function MeasurementField({
+  name,
+  label,
+  control,
+  focusedName,
+  onFocusChange,
+  onNext,
+}: MeasurementFieldProps): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const mainInputRef = useRef<TextInput>(null);
   const inchesInputRef = useRef<TextInput>(null);
+  useImperativeHandle(field.ref, () => mainInputRef.current);
   const input = field.value;
   const rule = MEASUREMENT_RULES[name];
   const hasInches = hasInchesInput(name, input.units);
@@ -35,7 +46,7 @@ export function MeasurementField({ name, control, focusedName, onFocusChange }: 
   const isErrorVisible = !isFocused || (parseMeasurement(name, input).value ?? 0) > rule.max;
 
   const inputProps = {
-    label: t(`rig.labels.${name}`),
+    label,
     onFocus: (): void => onFocusChange(name, true),
     onBlur: (): void => {
       field.onChange(normalizeMeasurement(name, input));
@@ -44,7 +55,7 @@ export function MeasurementField({ name, control, focusedName, onFocusChange }: 
   };
   return (
     <FieldFrame
-      label={inputProps.label}
+      label={label}
       error={isErrorVisible ? fieldState.error?.message : undefined}
       isFocused={isFocused}
       onPress={() => mainInputRef.current?.focus()}
@@ -58,6 +69,7 @@ export function MeasurementField({ name, control, focusedName, onFocusChange }: 
           placeholder={t('rig.emptyValue')}
           isLast={!hasInches}
           onChangeText={(text) => field.onChange(editMainText(name, input, text))}
+          onNext={hasInches ? (): void => inchesInputRef.current?.focus() : onNext}
         />
         {hasInches && (
           <NumberInput
@@ -68,6 +80,7 @@ export function MeasurementField({ name, control, focusedName, onFocusChange }: 
             placeholder={input.text === '' ? t('rig.emptyValue') : '0'}
             isLast
             onChangeText={(inchesText) => field.onChange({ ...input, inchesText, exactValue: null })}
+            onNext={onNext}
           />
         )}
       </View>

@@ -28,6 +28,8 @@ interface NumberInputProps {
   onChangeText: (text: string) => void;
   onFocus: () => void;
   onBlur: () => void;
+  /** Called by the return key. Without it, that key closes the keyboard. */
+  onNext?: () => void;
 }
 
 /** An input as wide as its text, followed by its unit. */
@@ -41,6 +43,7 @@ export function NumberInput({
   onChangeText,
   onFocus,
   onBlur,
+  onNext,
 }: NumberInputProps): ReactElement {
   const { t } = useTranslation();
   const maskedProps = useMaskedInputProps({ value: text, mask: buildMask, onChangeText });
@@ -61,10 +64,12 @@ export function NumberInput({
           aria-label={t('rig.inputLabel', { label, unit: t(`rig.unitNames.${unit}`) })}
           placeholder={placeholder}
           inputMode="decimal"
-          returnKeyType="done"
+          returnKeyType={onNext ? 'next' : 'done'}
+          submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}
           selectTextOnFocus
           onFocus={onFocus}
           onBlur={onBlur}
+          onSubmitEditing={onNext}
           style={styles.input}
         />
       </View>

@@ -39,18 +39,28 @@ interface RigFormProps {
 
 export function RigForm({ form, leading, introduction }: RigFormProps): ReactElement {
   const { t } = useTranslation();
-  const { control, changeUnits, submitForm } = form;
+  const { control, changeUnits, focusField, submitForm } = form;
   const values = useWatch({ control }) as RigFormInput;
   const [focusedName, setFocusedName] = useState<MeasurementName | null>(null);
   const invalidField = findFirstInvalidField(values);
+  // The disclaimer is usually off screen, so its hint takes precedence once every field is valid.
+  const hintedField = invalidField === 'isDisclaimerAccepted' ? invalidField : (focusedName ?? invalidField);
+  const textOptions = { context: values.isTowing ? 'towing' : undefined };
 
-  const measurementProps = {
-    control,
-    focusedName,
-    onFocusChange: (name: MeasurementName, isFocused: boolean): void =>
-      // The next field's focus event can precede this field's blur event.
-      isFocused ? setFocusedName(name) : setFocusedName((current) => (current === name ? null : current)),
-  };
+  const handleFocusChange = (name: MeasurementName, isFocused: boolean): void =>
+    // The next field's focus event can precede this field's blur event.
+    isFocused ? setFocusedName(name) : setFocusedName((current) => (current === name ? null : current));
+
+  const renderMeasurement = (name: MeasurementName, nextName?: MeasurementName): ReactElement => (
+    <MeasurementField
+      name={name}
+      label={t(`rig.labels.${name}`, textOptions)}
+      control={control}
+      focusedName={focusedName}
+      onFocusChange={handleFocusChange}
+      onNext={nextName && ((): void => focusField(nextName))}
+    />
+  );
   const unitsPicker = (
     <OptionPicker
       variant="compact"
@@ -62,9 +72,9 @@ export function RigForm({ form, leading, introduction }: RigFormProps): ReactEle
   );
   const footer = (
     <>
-      {invalidField && (
+      {hintedField && (
         <AppText variant="label" color="textSecondary" align="center">
-          {t(`rig.nextSteps.${invalidField}`)}
+          {t(`rig.hints.${hintedField}`, textOptions)}
         </AppText>
       )}
       <Button label={t('rig.save')} isDisabled={invalidField !== undefined} onPress={submitForm} />
@@ -75,6 +85,20 @@ export function RigForm({ form, leading, introduction }: RigFormProps): ReactEle
     <Screen title={t('rig.title')} leading={leading} trailing={unitsPicker} footer={footer}>
       {introduction}
       <RigDrawing values={values} focusedName={focusedName} />
+      <ListGroup>
+        <Controller
+          control={control}
+          name="isTowing"
+          render={({ field }) => (
+            <SwitchRow
+              label={t('rig.labels.isTowing')}
+              description={t('rig.towingDescription')}
+              isChecked={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </ListGroup>
       <View style={styles.fields}>
         <Controller
           control={control}
@@ -85,21 +109,23 @@ export function RigForm({ form, leading, introduction }: RigFormProps): ReactEle
               placeholder={t('rig.namePlaceholder')}
               autoCapitalize="words"
               autoCorrect={false}
-              returnKeyType="done"
+              returnKeyType="next"
+              submitBehavior="submit"
               value={field.value}
               error={fieldState.error?.message}
               onChangeText={field.onChange}
               onBlur={field.onBlur}
+              onSubmitEditing={() => focusField('heightIn')}
             />
           )}
         />
         <FieldPair>
-          <MeasurementField name="heightIn" {...measurementProps} />
-          <MeasurementField name="lengthFt" {...measurementProps} />
+          {renderMeasurement('heightIn', 'lengthFt')}
+          {renderMeasurement('lengthFt', 'widthIn')}
         </FieldPair>
         <FieldPair>
-          <MeasurementField name="widthIn" {...measurementProps} />
-          <MeasurementField name="weightLb" {...measurementProps} />
+          {renderMeasurement('widthIn', 'weightLb')}
+          {renderMeasurement('weightLb', 'rangeMi')}
         </FieldPair>
         <FieldPair>
           <Controller
@@ -115,23 +141,9 @@ export function RigForm({ form, leading, introduction }: RigFormProps): ReactEle
               />
             )}
           />
-          <MeasurementField name="rangeMi" {...measurementProps} />
+          {renderMeasurement('rangeMi')}
         </FieldPair>
       </View>
-      <ListGroup>
-        <Controller
-          control={control}
-          name="isTowing"
-          render={({ field }) => (
-            <SwitchRow
-              label={t('rig.labels.isTowing')}
-              description={t('rig.towingDescription')}
-              isChecked={field.value}
-              onChange={field.onChange}
-            />
-          )}
-        />
-      </ListGroup>
       <ListGroup>
         <ListRow
           icon="alert"

@@ -13,6 +13,7 @@ export interface RigFormState {
   isDirty: boolean;
   isSaved: boolean;
   changeUnits: (units: UnitSystem) => void;
+  focusField: (name: MeasurementName) => void;
   submitForm: () => void;
 }
 
@@ -27,7 +28,7 @@ function saveFormOutput({ isDisclaimerAccepted, ...fields }: RigFormOutput): voi
 
 /** A form for the saved rig, or an empty one before onboarding. */
 export function useRigForm(): RigFormState {
-  const { control, formState, getFieldState, getValues, handleSubmit, setValue }: Form = useForm({
+  const { control, formState, getFieldState, getValues, handleSubmit, setFocus, setValue }: Form = useForm({
     resolver: zodResolver(rigSchema),
     defaultValues: buildRigFormInput(getRig()),
     mode: 'all',
@@ -47,6 +48,7 @@ export function useRigForm(): RigFormState {
     isDirty: formState.isDirty,
     isSaved: formState.isSubmitSuccessful,
     changeUnits,
+    focusField: setFocus,
     submitForm: () => void handleSubmit(saveFormOutput)(),
   };
 }

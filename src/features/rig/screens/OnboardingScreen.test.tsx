@@ -63,6 +63,23 @@ test('Save is disabled until the signage disclaimer is accepted', async () => {
   expect(getSaveButton()).toBeDisabled();
 });
 
+test('the hint says how to measure the focused field', async () => {
+  const { user } = await renderApp({ rig: null });
+
+  await user.type(screen.getByLabelText('Height in feet'), '12', { skipBlur: true });
+
+  expect(screen.getByText('Enter the height to the top of the roof gear.')).toBeOnTheScreen();
+});
+
+test('with Towing on, the form asks for the total length and weight', async () => {
+  const { user } = await renderApp({ rig: null });
+
+  await user.press(screen.getByRole('switch', { name: /Towing/ }));
+
+  expect(screen.getByLabelText('Total length in feet')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Total weight in pounds')).toBeOnTheScreen();
+});
+
 test('the rig survives a restart with the values as typed', async () => {
   const { user } = await renderApp({ rig: null });
   await completeForm(user);
