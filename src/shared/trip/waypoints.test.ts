@@ -1,6 +1,6 @@
 import { buildTrip, buildWaypoint } from '../../testing/builders';
 import { MAX_NAME_LENGTH, MAX_WAYPOINT_COUNT } from '../api/limits';
-import { canMoveWaypoint, createWaypoint, insertWaypoint, moveWaypoint } from './waypoints';
+import { canMoveWaypoint, createWaypoint, insertWaypoint, moveWaypoint, replaceWaypoint } from './waypoints';
 
 const [origin, destination] = buildTrip().waypoints;
 const camp = buildWaypoint({ id: 'camp', kind: 'overnight', placeKind: 'rv_park' });
@@ -17,7 +17,19 @@ test('a stop that is moved to the end becomes the destination', () => {
 test('a campground that is moved back from the end is an overnight stop again', () => {
   const moved = moveWaypoint([origin, camp, destination], 1, 2);
 
-  expect(moveWaypoint(moved, 2, 1)[1]).toEqual(camp);
+  expect(moveWaypoint(moved, 2, 1)[1]).toMatchObject(camp);
+});
+
+describe('an edit that can reverse the direction of travel clears the side and exit of a stop', () => {
+  const waypoints = [origin, { ...camp, side: 'right' as const, exitNumber: '195' }, destination];
+
+  test('moving a waypoint', () => {
+    expect(moveWaypoint(waypoints, 0, 2)[0]).toMatchObject({ id: camp.id, side: null, exitNumber: null });
+  });
+
+  test('replacing a waypoint', () => {
+    expect(replaceWaypoint(waypoints, origin.id, destination)[1]).toMatchObject({ side: null, exitNumber: null });
+  });
 });
 
 test('no waypoint can move before a reached one', () => {

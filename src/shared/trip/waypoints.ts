@@ -18,6 +18,11 @@ export function findEndpoints(waypoints: Waypoint[]): { origin?: Waypoint; desti
   };
 }
 
+export function hasBothEndpoints(waypoints: Waypoint[]): boolean {
+  const { origin, destination } = findEndpoints(waypoints);
+  return origin !== undefined && destination !== undefined;
+}
+
 /** The number of leading waypoints that are behind the driver. Edits never change their order. */
 export function countReachedWaypoints(waypoints: Waypoint[]): number {
   return waypoints.findLastIndex(({ arrivedAt }) => arrivedAt !== null) + 1;
@@ -67,13 +72,18 @@ export function removeWaypoints(waypoints: Waypoint[], waypointIds: string[]): W
   return renumberWaypoints(waypoints.filter(({ id }) => !waypointIds.includes(id)));
 }
 
+/** `side` and `exitNumber` hold only for the direction of travel in which the stop was added. */
+function clearApproach(waypoint: Waypoint): Waypoint {
+  return { ...waypoint, side: null, exitNumber: null };
+}
+
 /** A replaced endpoint keeps its kind. */
 export function replaceWaypoint(waypoints: Waypoint[], waypointId: string, location: WaypointLocation): Waypoint[] {
   return renumberWaypoints(
     waypoints.map((waypoint) =>
       waypoint.id === waypointId
         ? createWaypoint(location, isEndpoint(waypoint) ? waypoint.kind : undefined)
-        : waypoint,
+        : clearApproach(waypoint),
     ),
   );
 }
@@ -91,7 +101,7 @@ export function moveWaypoint(waypoints: Waypoint[], fromIndex: number, toIndex: 
   const reordered = waypoints.filter((_, index) => index !== fromIndex);
   reordered.splice(toIndex, 0, waypoints[fromIndex]);
   return renumberWaypoints(
-    reordered.map((waypoint, index) => {
+    reordered.map(clearApproach).map((waypoint, index) => {
       if (isEndpoint(waypoints[index])) {
         return { ...waypoint, kind: waypoints[index].kind };
       }
