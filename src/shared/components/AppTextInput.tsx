@@ -14,7 +14,7 @@ export function AppTextInput({ style, ...inputProps }: AppTextInputProps): React
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textMuted}
       selectionColor={colors.accent}
-      style={[styles.input, style]}
+      style={[styles.input, inputProps.value === '' && styles.placeholder, style]}
       {...inputProps}
     />
   );
@@ -22,4 +22,5 @@ export function AppTextInput({ style, ...inputProps }: AppTextInputProps): React
 
 const styles = StyleSheet.create({
   input: { minWidth: 0, padding: 0, color: colors.text, fontSize: 18, fontWeight: '600' },
+  placeholder: { fontWeight: '400' },
 });

@@ -21,7 +21,7 @@ function getHighlightColor(hasError: boolean, isFocused: boolean): ColorToken | 
 
 export function FieldError({ message }: { message: string }): ReactElement {
   return (
-    <AppText role="alert" variant="label" color="errorText">
+    <AppText role="alert" aria-live="polite" variant="label" color="errorText">
       {message}
     </AppText>
   );

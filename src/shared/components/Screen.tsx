@@ -41,7 +41,7 @@ export function Screen({ title, leading, trailing, footer, isScrollable = true, 
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
-      {footer && <ScreenFooter>{footer}</ScreenFooter>}
+      {footer && <ScreenFooter hasDivider>{footer}</ScreenFooter>}
     </KeyboardAvoidingView>
   );
 }

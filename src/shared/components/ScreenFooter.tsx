@@ -3,12 +3,22 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../theme';
 
+interface ScreenFooterProps extends ViewProps {
+  /** Separates the buttons from content that scrolls behind them. */
+  hasDivider?: boolean;
+}
+
 /** Holds a screen's pinned buttons clear of the home indicator. */
-export function ScreenFooter({ style, ...viewProps }: ViewProps): ReactElement {
+export function ScreenFooter({ hasDivider = false, style, ...viewProps }: ScreenFooterProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <View
-      style={[styles.footer, { paddingBottom: Math.max(insets.bottom + spacing.xs, spacing.md) }, style]}
+      style={[
+        styles.footer,
+        hasDivider && styles.divider,
+        { paddingBottom: Math.max(insets.bottom + spacing.xs, spacing.md) },
+        style,
+      ]}
       {...viewProps}
     />
   );
@@ -21,4 +31,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     backgroundColor: colors.background,
   },
+  divider: { borderTopColor: colors.divider, borderTopWidth: 1 },
 });
