@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildTrip, KINGMAN } from '../../../testing/builders';
+import { buildTrip, FLAGSTAFF, KINGMAN } from '../../../testing/builders';
 import { buildHttpError } from '../../../testing/fakeApi';
 import { chooseTown, EDITOR_HANDLERS, getEditedTrip, pressButton, renderEditor } from '../testing/renderEditor';
 
@@ -9,13 +9,25 @@ async function renderOriginSearch(options?: Parameters<typeof renderEditor>[1]) 
   return app;
 }
 
-test('the current location becomes the origin', async () => {
-  const { user } = await renderOriginSearch();
+test('the current location becomes the origin, named after the nearest town', async () => {
+  const town = { name: 'Butler, AZ', lat: 35.26, lon: -114.03 };
+  const { user } = await renderOriginSearch({ handlers: { 'GET /geocode/reverse': () => ({ results: [town] }) } });
 
   await pressButton(user, 'Use current location');
 
-  expect(await screen.findByLabelText('Current location, Start')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Butler area, Start')).toBeOnTheScreen();
   expect(getEditedTrip().waypoints).toMatchObject([KINGMAN]);
+});
+
+test.each([
+  ['finds no town', () => ({ results: [] })],
+  ['fails', () => Promise.reject(buildHttpError(503))],
+])('the current location is named by its coordinates when the lookup %s', async (_outcome, handler) => {
+  const { user } = await renderOriginSearch({ handlers: { 'GET /geocode/reverse': handler } });
+
+  await pressButton(user, 'Use current location');
+
+  expect(await screen.findByLabelText('35.189, -114.053, Start')).toBeOnTheScreen();
 });
 
 test('a failed position request says what to do', async () => {
@@ -71,4 +83,14 @@ test('a chosen place is offered again as a recent place', async () => {
 
   expect(screen.getByText('Recent places')).toBeOnTheScreen();
   expect(screen.getByLabelText('Flagstaff, AZ')).toBeOnTheScreen();
+});
+
+test('a station without a town shows its distance from the origin', async () => {
+  const station = { name: 'Pilot', kind: 'fuel', description: null, placeId: 'node-1', ...FLAGSTAFF };
+  const { user } = await renderEditor(buildTrip(), { handlers: { 'GET /geocode': () => ({ results: [station] }) } });
+  await pressButton(user, 'Add a stop');
+
+  await user.paste(screen.getByRole('searchbox'), 'Pilot');
+
+  expect(await screen.findByRole('button', { name: 'Pilot, 136 mi from Kingman' })).toBeOnTheScreen();
 });

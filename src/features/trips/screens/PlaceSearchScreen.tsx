@@ -2,37 +2,25 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { GeocodeResult, PlaceKind } from '../../../shared/api/types';
+import type { GeocodeResult } from '../../../shared/api/types';
 import { AppText } from '../../../shared/components/AppText';
 import { BackButton } from '../../../shared/components/BackButton';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { ErrorCard } from '../../../shared/components/ErrorCard';
-import type { IconName } from '../../../shared/components/Icon';
 import { OfflineStrip } from '../../../shared/components/OfflineStrip';
 import { SearchField } from '../../../shared/components/SearchField';
 import { ShimmerRows } from '../../../shared/components/Shimmer';
 import type { ScreenProps } from '../../../shared/navigation/types';
-import { colors, spacing, type ColorToken } from '../../../shared/theme';
+import { colors, spacing } from '../../../shared/theme';
 import { findEndpoints, isEndpoint, type WaypointLocation } from '../../../shared/trip/waypoints';
 import { useGeocodeSearch } from '../../../store/geocoding';
-import { addRecentPlace, useRecentPlaces } from '../../../store/trips/recentPlaces';
+import { useRecentPlaces } from '../../../store/trips/recentPlaces';
 import { setTripLocation } from '../../../store/trips/tripActions';
 import { useTrip } from '../../../store/trips/tripStore';
-import { PLACE_TYPE_ICONS } from '../../places/utils/placeType';
 import { CurrentLocationRow } from '../components/CurrentLocationRow';
+import { SearchResultRow } from '../components/SearchResultRow';
 import { SearchRow } from '../components/SearchRow';
 import { runWithErrorToast } from '../utils/runWithErrorToast';
-
-const RESULT_KINDS: Record<GeocodeResult['kind'], { icon: IconName; color: ColorToken; placeKind?: PlaceKind }> = {
-  town: { icon: 'city-variant-outline', color: 'textSecondary' },
-  region: { icon: 'map-outline', color: 'textSecondary' },
-  address: { icon: 'home-outline', color: 'textSecondary' },
-  landmark: { icon: 'map-marker-outline', color: 'textSecondary' },
-  campground: { icon: PLACE_TYPE_ICONS.campground, color: 'overnight', placeKind: 'campground' },
-  rv_park: { icon: PLACE_TYPE_ICONS.rv_park, color: 'overnight', placeKind: 'rv_park' },
-  overnight_other: { icon: 'weather-night', color: 'overnight', placeKind: 'overnight_other' },
-  fuel: { icon: PLACE_TYPE_ICONS.fuel, color: 'fuel', placeKind: 'fuel' },
-};
 
 export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearch'>): ReactElement {
   const { tripId, target } = route.params;
@@ -58,23 +46,15 @@ export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearc
       runWithErrorToast(() => setTripLocation(tripId, target, location));
     }
   };
-  const renderResult = (result: GeocodeResult, index: number): ReactElement => {
-    const { icon, color, placeKind } = RESULT_KINDS[result.kind];
-    return (
-      <SearchRow
-        key={`${index}:${result.lat},${result.lon}`}
-        icon={icon}
-        color={color}
-        name={result.name}
-        description={result.description}
-        query={query}
-        onPress={() => {
-          addRecentPlace(result);
-          selectLocation({ ...result, placeKind });
-        }}
-      />
-    );
-  };
+  const renderResult = (result: GeocodeResult, index: number): ReactElement => (
+    <SearchResultRow
+      key={`${index}:${result.lat},${result.lon}`}
+      result={result}
+      query={query}
+      near={near}
+      onSelect={selectLocation}
+    />
+  );
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
