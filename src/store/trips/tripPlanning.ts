@@ -3,7 +3,7 @@ import { UserFacingError } from '../../shared/api/ApiError';
 import type { Rig, Route, RouteRequest, Trip, Waypoint } from '../../shared/api/types';
 import { insertStops, type StopAddition } from '../../shared/trip/stopInsertion';
 import { attachRoute, reopenTrip, type RouteInputs } from '../../shared/trip/tripStatus';
-import { findEndpoints, removeWaypoints } from '../../shared/trip/waypoints';
+import { hasBothEndpoints, removeWaypoints } from '../../shared/trip/waypoints';
 import { requireRig } from '../rig/rigStore';
 import { loadRoute, saveRoute } from '../routes/routeStore';
 import { sendRequest } from '../session/sendRequest';
@@ -34,8 +34,7 @@ interface PlannedRoute {
 }
 
 async function planRoute(inputs: RouteInputs): Promise<PlannedRoute> {
-  const { origin, destination } = findEndpoints(inputs.waypoints);
-  if (!origin || !destination) {
+  if (!hasBothEndpoints(inputs.waypoints)) {
     throw new UserFacingError(t('trips.errors.missingEndpoint'));
   }
   const request = buildRouteRequest(inputs, requireRig());
@@ -45,8 +44,9 @@ async function planRoute(inputs: RouteInputs): Promise<PlannedRoute> {
 
 /** Synchronous, so that no edit can come between a caller's check of `trip` and this update. */
 function savePlannedTrip(trip: Trip, { route, rig }: PlannedRoute): void {
+  const plannedTrip = attachRoute(trip, route, rig);
   void saveRoute(route);
-  updateTrip(trip.id, () => attachRoute(trip, route, rig));
+  updateTrip(trip.id, () => plannedTrip);
 }
 
 /**
