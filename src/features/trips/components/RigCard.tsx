@@ -11,6 +11,7 @@ import { Icon } from '../../../shared/components/Icon';
 import { formatRigDimensions } from '../../../shared/format/dimensions';
 import { colors, spacing } from '../../../shared/theme';
 import { joinFacts } from '../../places/utils/joinFacts';
+import { preventWrapping } from '../utils/preventWrapping';
 
 export function RigCard({ rig }: { rig: RigProfile }): ReactElement {
   const { t } = useTranslation();
@@ -32,7 +33,7 @@ export function RigCard({ rig }: { rig: RigProfile }): ReactElement {
           </AppText>
           {towingLabel && <Badge label={towingLabel} color="accent" />}
         </View>
-        <AppText color="textSecondary">{dimensions}</AppText>
+        <AppText color="textSecondary">{preventWrapping(dimensions)}</AppText>
       </View>
       <Icon name="chevron-right" color="textSecondary" />
     </AppPressable>

@@ -10,6 +10,7 @@ import { formatDistance, formatRouteMile } from '../../../shared/format/travel';
 import type { FuelGapCheck } from '../../../store/stops/useFuelGaps';
 import { joinFacts } from '../../places/utils/joinFacts';
 import { useAvoidedRestrictions } from '../hooks/useAvoidedRestrictions';
+import { preventWrapping } from '../utils/preventWrapping';
 import type { MapHighlight } from './TripMap';
 
 const COLLAPSED_AVOIDED_COUNT = 3;
@@ -91,7 +92,7 @@ export function RouteCheckCard({ route, rig, isStale, fuelCheck, onHighlight }: 
       {fuelCheck.status === 'checked' && fuelCheck.gaps.length === 0 && (
         <ListRow
           icon="gas-station"
-          label={t('trips.check.fuelChecked', { range: formatDistance(rig.rangeMi, units) })}
+          label={t('trips.check.fuelChecked', { range: preventWrapping(formatDistance(rig.rangeMi, units)) })}
         />
       )}
     </ListGroup>

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type PressableProps } from 'react-native';
+import { StyleSheet, View, type PressableProps, type ViewStyle } from 'react-native';
 import { AppPressable } from '../../../shared/components/AppPressable';
 import { AppText } from '../../../shared/components/AppText';
 import { colors, spacing, type ColorToken } from '../../../shared/theme';
@@ -13,6 +13,7 @@ interface TimelineRowProps extends Omit<PressableProps, 'style' | 'children'> {
   detail?: string;
   hasLineAbove?: boolean;
   hasLineBelow?: boolean;
+  textBoxStyle?: ViewStyle;
   /** Controls at the end of the row, outside its pressable area. */
   children?: ReactNode;
 }
@@ -25,6 +26,7 @@ export function TimelineRow({
   detail,
   hasLineAbove,
   hasLineBelow,
+  textBoxStyle,
   children,
   ...pressableProps
 }: TimelineRowProps): ReactElement {
@@ -36,7 +38,7 @@ export function TimelineRow({
           {marker}
           <View style={[styles.line, hasLineBelow && styles.visibleLine]} />
         </View>
-        <View style={styles.text}>
+        <View style={[styles.text, textBoxStyle]}>
           <AppText variant="bodyStrong" color={titleColor} numberOfLines={2}>
             {title}
           </AppText>

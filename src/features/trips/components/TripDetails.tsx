@@ -50,6 +50,7 @@ export function TripDetails({
   const route = routeQuery.data;
   const editing = useTripEditing(trip, route);
   const reachedStopCount = countReachedStops(trip);
+  const isFailedDraft = trip.status === 'draft' && planning.error !== null;
 
   // A new route's warnings and a refusal both appear at the top.
   useEffect(() => {
@@ -67,7 +68,7 @@ export function TripDetails({
           onRetry={isRetryable(planning.error) ? planning.startPlanning : undefined}
         />
       )}
-      <TripSummary trip={trip} rig={rig} route={route} />
+      {!isFailedDraft && <TripSummary trip={trip} rig={rig} route={route} />}
       <BlockedWaypointList trip={trip} rig={rig} />
       {routeQuery.error && (
         <ErrorCard

@@ -9,7 +9,7 @@ import { Button } from '../../../shared/components/Button';
 import { ScreenFooter } from '../../../shared/components/ScreenFooter';
 import { spacing } from '../../../shared/theme';
 import { countReachedStops } from '../../../shared/trip/tripStatus';
-import { findEndpoints } from '../../../shared/trip/waypoints';
+import { hasBothEndpoints } from '../../../shared/trip/waypoints';
 import { useIsPro } from '../../../store/entitlement/entitlementStore';
 import type { TripPlanning } from '../hooks/useTripPlanning';
 
@@ -25,14 +25,13 @@ export function TripFooter({ trip, isStale, planning }: TripFooterProps): ReactE
   const isOffline = useIsOffline();
   const isPro = useIsPro();
   const params = { tripId: trip.id };
-  const { origin, destination } = findEndpoints(trip.waypoints);
   const hasRoute = trip.routeId !== null;
   const needsPlan = !hasRoute || isStale;
   const isUnderway = trip.status === 'active' || countReachedStops(trip) > 0;
   const startLabel = t(isUnderway ? 'trips.list.resume' : 'trips.editor.startTrip');
 
   return (
-    <ScreenFooter>
+    <ScreenFooter hasDivider>
       {hasRoute && (
         <View style={styles.row}>
           <Button
@@ -62,7 +61,7 @@ export function TripFooter({ trip, isStale, planning }: TripFooterProps): ReactE
         <Button
           icon="map-marker-path"
           label={t(hasRoute ? 'trips.editor.planAgain' : 'trips.editor.plan')}
-          isDisabled={isOffline || !origin || !destination}
+          isDisabled={isOffline || !hasBothEndpoints(trip.waypoints)}
           isBusy={planning.isPlanning}
           onPress={planning.startPlanning}
         />

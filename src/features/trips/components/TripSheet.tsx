@@ -27,7 +27,7 @@ interface TripSheetProps {
   children: ReactNode;
 }
 
-/** Only the handle drags the sheet, since a vertical drag in the content scrolls or reorders it. */
+/** Sizes `children` to the visible part of the sheet, so that they scroll to their end at every snap point. */
 export function TripSheet({ containerHeight, snapPoints, snapIndex, onSnap, children }: TripSheetProps): ReactElement {
   const sheetTop = useSharedValue(containerHeight - snapPoints[snapIndex]);
   const visibleAreaStyle = useAnimatedStyle(() => ({
@@ -38,10 +38,8 @@ export function TripSheet({ containerHeight, snapPoints, snapIndex, onSnap, chil
       index={snapIndex}
       snapPoints={snapPoints}
       animatedPosition={sheetTop}
-      enableContentPanningGesture={false}
       handleStyle={styles.handle}
-      // Index -1, a closed sheet, has no snap point.
-      onChange={(index) => index >= 0 && onSnap(index)}
+      onChange={onSnap}
     >
       <Animated.View style={visibleAreaStyle}>{children}</Animated.View>
     </MapSheet>

@@ -10,7 +10,9 @@ import { formatRigDimensions } from '../../../shared/format/dimensions';
 import { formatDistance, formatDuration } from '../../../shared/format/travel';
 import { spacing } from '../../../shared/theme';
 import { isRouteStale } from '../../../shared/trip/tripStatus';
+import { hasBothEndpoints } from '../../../shared/trip/waypoints';
 import { buildDayCountCell } from '../utils/drivingDays';
+import { preventWrapping } from '../utils/preventWrapping';
 
 interface TripSummaryProps {
   trip: Trip;
@@ -22,13 +24,13 @@ interface TripSummaryProps {
 export function TripSummary({ trip, rig, route }: TripSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { distanceMi, durationMin, plannedRig } = trip;
-  const dimensions = t('trips.editor.dimensions', formatRigDimensions(plannedRig ?? rig, rig.units));
+  const dimensions = preventWrapping(t('trips.editor.dimensions', formatRigDimensions(plannedRig ?? rig, rig.units)));
 
   if (distanceMi === null || durationMin === null) {
     return (
       <View>
         <AppText role="heading" variant="title">
-          {t('trips.editor.draftTitle')}
+          {t(hasBothEndpoints(trip.waypoints) ? 'trips.editor.readyTitle' : 'trips.editor.draftTitle')}
         </AppText>
         <AppText variant="label" color="textSecondary">
           {t('trips.editor.willRouteFor', { dimensions })}

@@ -6,11 +6,11 @@ import ReorderableList from 'react-native-reorderable-list';
 import { MAX_WAYPOINT_COUNT } from '../../../shared/api/limits';
 import type { Route, Waypoint } from '../../../shared/api/types';
 import { Icon } from '../../../shared/components/Icon';
-import { WaypointPin } from '../../../shared/map/WaypointPin';
 import { spacing } from '../../../shared/theme';
 import { canAddStop, findEndpoints } from '../../../shared/trip/waypoints';
 import type { TripEditing } from '../hooks/useTripEditing';
-import { TIMELINE_MARKER_SIZE, TimelineRow } from './TimelineRow';
+import { MissingEndpointRow } from './MissingEndpointRow';
+import { TimelineRow } from './TimelineRow';
 import { WaypointRow } from './WaypointRow';
 
 interface WaypointListProps {
@@ -42,28 +42,12 @@ export function WaypointList({ ref, waypoints, route, editing, header, footer }:
       ListHeaderComponent={
         <>
           <View style={styles.header}>{header}</View>
-          {!origin && (
-            <TimelineRow
-              hasLineBelow
-              marker={<WaypointPin kind="origin" />}
-              title={t('trips.waypoints.setOrigin')}
-              titleColor="accent"
-              onPress={() => editing.openSearch({ action: 'setOrigin' })}
-            />
-          )}
+          {!origin && <MissingEndpointRow kind="origin" editing={editing} />}
         </>
       }
       ListFooterComponent={
         <>
-          {!destination && (
-            <TimelineRow
-              hasLineAbove
-              marker={<WaypointPin kind="destination" size={TIMELINE_MARKER_SIZE} />}
-              title={t('trips.waypoints.setDestination')}
-              titleColor="accent"
-              onPress={() => editing.openSearch({ action: 'setDestination' })}
-            />
-          )}
+          {!destination && <MissingEndpointRow kind="destination" editing={editing} />}
           {waypoints.length > 0 && (
             <TimelineRow
               marker={<Icon name="plus" color={isFull ? 'outline' : 'accent'} />}

@@ -81,6 +81,13 @@ describe('a failed Plan', () => {
     expect(await screen.findByText('No route from Flagstaff, AZ to Holbrook, AZ')).toBeOnTheScreen();
   });
 
+  test('replaces "Ready to plan"', async () => {
+    await planWithError(buildHttpError(422, { message: 'No road nearby.' }));
+    await screen.findByText('No road nearby.');
+
+    expect(screen.queryByText('Ready to plan')).not.toBeOnTheScreen();
+  });
+
   test('can be retried after an outage', async () => {
     const { user, api } = await planWithError(buildHttpError(503));
 

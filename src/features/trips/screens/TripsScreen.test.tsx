@@ -73,6 +73,12 @@ test('a trip planned for another rig asks for a new plan', async () => {
   expect(screen.getByText('Your rig changed. Plan again.')).toBeOnTheScreen();
 });
 
+test('an active trip offers Resume and names its next stop', async () => {
+  await renderApp({ trips: [buildPlannedTrip(buildRoute(), { status: 'active' })], routes: [buildRoute()] });
+
+  expect(screen.getByRole('button', { name: 'Resume Kingman to Holbrook' })).toHaveTextContent(/Next: Holbrook, AZ/);
+});
+
 test('with 200 trips only the first cards are mounted', async () => {
   await renderApp({ trips: buildTrips(200) });
 
