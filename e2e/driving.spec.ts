@@ -82,6 +82,7 @@ test('Avoid this road gives directions on another route', async ({ page }) => {
   await pressButtons(page, 'Avoid this road');
 
   expect((await routeResponse).request().postDataJSON().avoidedRoads).toHaveLength(1);
+  await page.getByLabel('Speed after Go').selectOption('1×');
   await expect(getTurnCard(page)).toBeVisible();
 });
 

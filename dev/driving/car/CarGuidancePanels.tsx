@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 import { ManeuverRow } from '../../../src/features/navigation/components/ManeuverRow';
 import { FloatingPanel } from '../../../src/features/navigation/components/MapPanels';
 import { MessageRow } from '../../../src/features/navigation/components/MessageRow';
-import { FollowingStrip } from '../../../src/features/navigation/components/TurnCardStrips';
+import { FollowingStrip, NoticeStrip } from '../../../src/features/navigation/components/TurnCardStrips';
 import { AppText } from '../../../src/shared/components/AppText';
 import { formatDuration } from '../../../src/shared/format/travel';
-import type { CarBanner, CarLeg } from '../../../src/shared/services/car';
+import type { CarGuidance, CarLeg } from '../../../src/shared/services/car';
 import { spacing } from '../../../src/shared/theme';
 
 export function CarLegSummary({ leg: { stop, estimate } }: { leg: CarLeg }): ReactElement {
@@ -22,7 +22,7 @@ export function CarLegSummary({ leg: { stop, estimate } }: { leg: CarLeg }): Rea
   );
 }
 
-export function CarGuidancePanels({ leg, banner }: { leg: CarLeg; banner: CarBanner }): ReactElement {
+export function CarGuidancePanels({ leg, banner, alert }: CarGuidance): ReactElement {
   return (
     <>
       <FloatingPanel>
@@ -34,6 +34,7 @@ export function CarGuidancePanels({ leg, banner }: { leg: CarLeg; banner: CarBan
             {banner.following && <FollowingStrip kind={banner.following.kind} />}
           </>
         )}
+        {alert && <NoticeStrip icon={alert.icon} text={alert.text} />}
       </FloatingPanel>
       <FloatingPanel style={styles.summary}>
         <CarLegSummary leg={leg} />

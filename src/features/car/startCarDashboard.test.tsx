@@ -4,7 +4,7 @@ import { updatePreferences } from '../../store/preferences';
 import { getTrip } from '../../store/trips/tripStore';
 import { buildRig, buildTrip } from '../../testing/builders';
 import type { FakeCarDisplay } from '../../testing/fakeCarDisplay';
-import { THREE_STOP_PLAN } from '../navigation/testing/plans';
+import { LOW_CLEARANCE_ROUTE, THREE_STOP_PLAN } from '../navigation/testing/plans';
 import {
   emitFixes,
   FIXES_BY_LEG,
@@ -106,6 +106,14 @@ test('cancelling while a stale route is planned again starts no guidance', async
 
   await waitFor(() => expect(getTrip(TRIP_ID)?.plannedRig?.heightIn).toBe(160));
   expect(car.getView().guidance).toBeNull();
+});
+
+test('a low clearance ahead is shown as an alert', async () => {
+  const { app, car } = await startInCar({ routes: [LOW_CLEARANCE_ROUTE] });
+
+  await emitFixes(app, FIXES_BY_LEG[0].slice(0, 182));
+
+  expect(car.getView().guidance?.alert?.text).toMatch(/13 ft/);
 });
 
 test('Continue on the arrival prompt starts the next leg', async () => {

@@ -1,17 +1,19 @@
 import { StackActions } from '@react-navigation/native';
+import { t } from '../../i18n';
 import { navigationRef } from '../../shared/navigation/navigationRef';
 import type { Services } from '../../shared/services';
-import type { Unsubscribe } from '../../shared/services/device';
+import type { SpeechService, Unsubscribe } from '../../shared/services/device';
+import { showToast } from '../../shared/toast';
 import { useGuidedTripStore } from '../../store/guidance/guidedTrip';
-import { useSavedGuidanceStore } from '../../store/guidance/savedGuidance';
-import { getTrip, useTripStore } from '../../store/trips/tripStore';
+import { useTripStore } from '../../store/trips/tripStore';
+import { pauseTrip } from './guidance/guidanceActions';
 import { getSession, useGuidanceStore } from './guidance/guidanceStore';
-import { runEffects } from './guidance/runEffects';
+import { runEffects, speakIfEnabled } from './guidance/runEffects';
+import { discardUnusedRoute, saveNextStopId, saveProgress } from './guidance/saveGuidance';
 import { watchLocation } from './guidance/watchLocation';
 import { watchRoadsideStops } from './guidance/watchRoadsideStops';
 import { watchTrip } from './guidance/watchTrip';
-import { isAtDestination } from './machine/progress';
-import type { NavigationState } from './machine/types';
+import { isAtLongStop } from './machine/progress';
 
 /** The phone shows guidance whether it began there or in the car. */
 function showNavigationScreen(): void {
@@ -27,24 +29,12 @@ function showNavigationScreen(): void {
   }
 }
 
-function saveNextStopId(): void {
-  const navigation = getSession()?.navigation;
-  const nextStopId = navigation?.phase === 'navigating' ? navigation.plan.stops[navigation.legIndex].id : null;
-  if (nextStopId !== useSavedGuidanceStore.getState().nextStopId) {
-    useSavedGuidanceStore.setState({ nextStopId });
-  }
-}
-
-function discardUnusedRoute(): void {
-  const { replannedRoute } = useSavedGuidanceStore.getState();
-  if (replannedRoute !== null && getTrip(replannedRoute.tripId)?.status !== 'active') {
-    useSavedGuidanceStore.setState({ replannedRoute: null });
-  }
-}
-
-/** Such an arrival prompt can stay open all night, so the GPS is off during it. */
-function isAtLongStop(state: NavigationState): boolean {
-  return isAtDestination(state) || (state.phase === 'arrived' && state.plan.stops[state.legIndex].kind === 'overnight');
+/** A driver whose screen is locked would otherwise wait for the next prompt. */
+function stopWithNotice(speech: SpeechService): void {
+  const message = t('navigation.tripUnavailable');
+  pauseTrip();
+  showToast({ message });
+  speakIfEnabled(speech, message);
 }
 
 /** Connects each guidance session to the device and the stores, outside React. */
@@ -59,7 +49,13 @@ export function startGuidance(services: Services): Unsubscribe {
     }
     stopFunctions.forEach((stop) => stop());
     stopFunctions =
-      tripId === null ? [] : [runEffects(tripId, services.speech), watchTrip(tripId), watchRoadsideStops()];
+      tripId === null
+        ? []
+        : [
+            runEffects(tripId, services.speech),
+            watchTrip(tripId, () => stopWithNotice(services.speech)),
+            watchRoadsideStops(),
+          ];
     useGuidedTripStore.setState({ tripId });
     showNavigationScreen();
   };
@@ -78,6 +74,7 @@ export function startGuidance(services: Services): Unsubscribe {
     useGuidanceStore.subscribe(updateSession),
     useGuidanceStore.subscribe(updateLocation),
     useGuidanceStore.subscribe(saveNextStopId),
+    useGuidanceStore.subscribe(saveProgress),
     useTripStore.subscribe(discardUnusedRoute),
     navigationRef.addListener('ready', showNavigationScreen),
   ];

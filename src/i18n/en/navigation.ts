@@ -149,6 +149,7 @@ export const navigation = {
     joining: 'Head to the route, then {{instruction}}',
     quarterMile: 'a quarter mile',
     rejoined: 'You’re back on the route.',
+    signalLost: 'GPS signal lost.',
     then: 'Then {{instruction}}',
     turnAround: 'Turn around where it’s safe, then {{instruction}}',
     warning: 'Caution: {{hazard}} in {{distance}}.',
@@ -177,4 +178,5 @@ export const navigation = {
     skip: 'Skip this stop',
     skipDescription: 'Go on to {{name}}',
   },
+  tripUnavailable: 'Directions have stopped, because this trip was ended or deleted.',
 } as const;

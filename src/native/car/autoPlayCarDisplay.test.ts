@@ -1,5 +1,6 @@
+import { Platform } from 'react-native';
 import { NitroModules } from 'react-native-nitro-modules';
-import type { CarApp, CarLeg, CarOverlay, CarView } from '../../shared/services/car';
+import type { CarApp, CarGuidance, CarLeg, CarOverlay, CarView } from '../../shared/services/car';
 import { FLAGSTAFF, KINGMAN } from '../../testing/builders';
 import { autoPlayCarDisplay } from './autoPlayCarDisplay';
 
@@ -14,8 +15,9 @@ const native: Record<string, jest.Mock> = NitroModules.createHybridObject<any>('
 
 const ESTIMATE = { distance: { value: 0.3, unit: 'mi' }, durationMin: 2 } as const;
 const LEG: CarLeg = { id: 'leg-1', origin: KINGMAN, stop: { ...FLAGSTAFF, name: 'Camp 1' }, estimate: ESTIMATE };
-const GUIDANCE: CarView['guidance'] = {
+const GUIDANCE: CarGuidance = {
   leg: LEG,
+  alert: { icon: 'arrow-collapse-vertical', text: '13 ft clearance' },
   banner: {
     kind: 'maneuver',
     next: { id: 'exit', kind: 'exit_right', text: 'Cinder Road', exitLabel: 'Exit 201', estimate: ESTIMATE },
@@ -76,7 +78,13 @@ test('an unchanged view is not sent again', async () => {
   await renderView({ guidance: GUIDANCE, overlay: MESSAGE });
   await renderView({ guidance: GUIDANCE, overlay: { ...MESSAGE } });
 
-  for (const name of ['startNavigation', 'updateManeuvers', 'setTemplateMapButtons', 'pushTemplate']) {
+  for (const name of [
+    'startNavigation',
+    'updateManeuvers',
+    'showNavigationAlert',
+    'setTemplateMapButtons',
+    'pushTemplate',
+  ]) {
     expect(native[name]).toHaveBeenCalledTimes(1);
   }
 });
@@ -117,4 +125,26 @@ test('nothing is sent after the car disconnects', async () => {
 
   expect(app.onDisconnect).toHaveBeenCalledTimes(1);
   expect(native.startNavigation).not.toHaveBeenCalled();
+});
+
+describe('when Android Auto stops navigation', () => {
+  beforeEach(() => {
+    jest.useFakeTimers();
+    jest.replaceProperty(Platform, 'OS', 'android');
+    native.createMapTemplate.mock.lastCall[0].onStopNavigation();
+  });
+  afterEach(() => jest.useRealTimers());
+
+  test('guidance is cancelled', () => {
+    jest.runAllTimers();
+
+    expect(app.onNavigationCancel).toHaveBeenCalledTimes(1);
+  });
+
+  test('guidance continues if a disconnection follows, as when the phone is unplugged', () => {
+    emitEvent('didDisconnect');
+    jest.runAllTimers();
+
+    expect(app.onNavigationCancel).not.toHaveBeenCalled();
+  });
 });

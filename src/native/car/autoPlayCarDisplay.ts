@@ -1,12 +1,15 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { HybridAutoPlay, MapTemplate, setIconFont } from '@iternio/react-native-auto-play';
 import pLimit from 'p-limit';
+import { Platform } from 'react-native';
 import type { CarApp, CarDisplay, CarView } from '../../shared/services/car';
 import { createMapRoot, reportColorScheme } from './createMapRoot';
 import { createViewRenderer } from './createViewRenderer';
 
 /** The name under which both native projects bundle the icon font. */
 const ICON_FONT_NAME = 'car_icons';
+/** Android Auto also stops navigation just before it reports a disconnection, which guidance must outlast. */
+const DISCONNECTION_TIMEOUT_MS = 1000;
 
 interface CarConnection {
   render: (view: CarView) => void;
@@ -14,10 +17,17 @@ interface CarConnection {
 }
 
 function openConnection(app: CarApp): CarConnection {
+  let cancelTimer: ReturnType<typeof setTimeout> | undefined;
   const mapTemplate = new MapTemplate({
     component: createMapRoot(app),
     onAppearanceDidChange: (colorScheme) => reportColorScheme(app, colorScheme),
-    onStopNavigation: () => app.onNavigationCancel(),
+    onStopNavigation: () => {
+      if (Platform.OS === 'android') {
+        cancelTimer = setTimeout(() => app.onNavigationCancel(), DISCONNECTION_TIMEOUT_MS);
+      } else {
+        app.onNavigationCancel();
+      }
+    },
     onAutoDriveEnabled: () => app.onTestDriveEnable(),
   });
   const renderView = createViewRenderer(mapTemplate);
@@ -26,7 +36,13 @@ function openConnection(app: CarApp): CarConnection {
     queue(update).catch((error: unknown) => console.warn('Car display update failed', error));
   };
   enqueueUpdate(() => mapTemplate.setRootTemplate());
-  return { render: (view) => enqueueUpdate(() => renderView(view)), close: () => queue.clearQueue() };
+  return {
+    render: (view) => enqueueUpdate(() => renderView(view)),
+    close: () => {
+      clearTimeout(cancelTimer);
+      queue.clearQueue();
+    },
+  };
 }
 
 let connection: CarConnection | null = null;

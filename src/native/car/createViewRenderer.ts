@@ -1,7 +1,7 @@
 import { HybridAutoPlay, type MapTemplate } from '@iternio/react-native-auto-play';
 import type { CarOverlay, CarView } from '../../shared/services/car';
 import { toAutoManeuver } from './maneuvers';
-import { pushList, pushMessage, showPreview } from './overlayTemplates';
+import { pushList, pushMessage, showAlert, showPreview } from './overlayTemplates';
 import { toHeaderActions, toMapButtons, toRouteChoice, toStopPoint } from './templateValues';
 
 /** Ignores callbacks. */
@@ -24,7 +24,7 @@ export function createViewRenderer(mapTemplate: MapTemplate): (view: CarView) =>
       sessionLegId = null;
       return;
     }
-    const { leg, banner } = guidance;
+    const { leg, banner, alert } = guidance;
     const isNewLeg = leg.id !== sessionLegId;
     if (isNewLeg) {
       mapTemplate.startNavigation({ id: leg.id, routeChoice: toRouteChoice(leg) });
@@ -35,6 +35,9 @@ export function createViewRenderer(mapTemplate: MapTemplate): (view: CarView) =>
     }
     if (isNewLeg || !hasSameContent(banner, previousView?.guidance?.banner)) {
       mapTemplate.updateManeuvers(toAutoManeuver(banner));
+    }
+    if (alert !== null && alert.text !== previousView?.guidance?.alert?.text) {
+      showAlert(mapTemplate, alert);
     }
   }
 

@@ -1,7 +1,9 @@
 import { HybridAutoPlay, ListTemplate, MessageTemplate, type MapTemplate } from '@iternio/react-native-auto-play';
 import { t } from '../../i18n';
-import type { CarOverlay } from '../../shared/services/car';
-import { toRouteChoice, toTextButtons } from './templateValues';
+import type { CarAlert, CarOverlay } from '../../shared/services/car';
+import { toGlyph, toRouteChoice, toTextButtons } from './templateValues';
+
+const ALERT_DURATION_MS = 15_000;
 
 type OverlayOfKind<Kind> = Extract<CarOverlay, { kind: Kind }>;
 
@@ -47,5 +49,19 @@ export function showPreview(
     },
     onTripSelected: () => undefined,
     ...callbacks,
+  });
+}
+
+let lastAlertId = 0;
+
+export function showAlert(mapTemplate: MapTemplate, { icon, text }: CarAlert): void {
+  mapTemplate.showAlert({
+    id: ++lastAlertId,
+    title: { text },
+    image: toGlyph(icon),
+    // The car dismisses the alert on any action.
+    primaryAction: { title: t('car.ok'), onPress: () => undefined },
+    durationMs: ALERT_DURATION_MS,
+    priority: 'high',
   });
 }

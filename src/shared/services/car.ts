@@ -46,6 +46,18 @@ export type CarBanner =
   | { kind: 'maneuver'; next: CarManeuver; following: CarManeuver | null }
   | { kind: 'message'; icon: IconName; title: string; detail: string | null };
 
+/** A hazard ahead. A display announces it once, when its text changes. */
+export interface CarAlert {
+  icon: IconName;
+  text: string;
+}
+
+export interface CarGuidance {
+  leg: CarLeg;
+  banner: CarBanner;
+  alert: CarAlert | null;
+}
+
 /** `onDismiss` reports the car's own back button. */
 export type CarOverlay = { onDismiss: () => void } & (
   | { kind: 'list'; title: string; rows: (CarAction & { id: string; detail: string })[]; emptyMessage: string }
@@ -56,7 +68,7 @@ export type CarOverlay = { onDismiss: () => void } & (
 /** Everything that the car display shows over the map. */
 export interface CarView {
   theme: MapTheme;
-  guidance: { leg: CarLeg; banner: CarBanner } | null;
+  guidance: CarGuidance | null;
   overlay: CarOverlay | null;
   actions: CarActions;
   mapButtons: [CarMapButton] | [CarMapButton, CarMapButton];
@@ -73,7 +85,7 @@ export interface CarApp {
   onConnect(): void;
   onDisconnect(): void;
   onSystemThemeChange(theme: MapTheme): void;
-  /** The car ended the navigation session, for example to start its own. */
+  /** The car ended the navigation session, for example to start its own. A disconnection does not count. */
   onNavigationCancel(): void;
   /** Android Auto's test drive mode: until disconnection, the app must simulate driving its routes. */
   onTestDriveEnable(): void;

@@ -11,6 +11,7 @@ import {
   formatTravelEstimate,
   getManeuverTitle,
 } from '../../navigation/utils/describeGuidance';
+import { describeHazardAhead } from '../../navigation/utils/describeNotice';
 import { startNextLeg } from '../carActions';
 import { showMap, showScreen, type CarScreen } from '../carStore';
 import { buildCarEstimate, buildCarLeg } from './carEstimates';
@@ -65,8 +66,10 @@ function buildDrivingActions(state: NavigatingState): CarActions {
 
 function buildDrivingView(state: NavigatingState, screen: CarScreen, units: UnitSystem): GuidanceView {
   const stopName = state.plan.stops[state.legIndex].name;
+  const banner = buildBanner(state, units);
+  const alert = banner.kind === 'maneuver' ? describeHazardAhead(state, units) : null;
   return {
-    guidance: { leg: buildCarLeg(state, units), banner: buildBanner(state, units) },
+    guidance: { leg: buildCarLeg(state, units), banner, alert },
     overlay: screen.kind === 'stopOptions' ? buildMenu(stopName, listStopActions(state)) : null,
     actions: buildDrivingActions(state),
   };

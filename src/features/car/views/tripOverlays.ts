@@ -4,7 +4,7 @@ import type { CarOverlay } from '../../../shared/services/car';
 import type { LocationService } from '../../../shared/services/device';
 import { getTripTitle } from '../../../shared/trip/tripTitle';
 import { getRig } from '../../../store/rig/rigStore';
-import { getTrip, listTrips } from '../../../store/trips/tripStore';
+import { compareByLastEdit, getTrip, listTrips } from '../../../store/trips/tripStore';
 import { acceptDisclaimer } from '../../navigation/guidance/beginGuidance';
 import { formatTravelEstimate } from '../../navigation/utils/describeGuidance';
 import { describePlannedRig, describeStalePlan } from '../../navigation/utils/describePreview';
@@ -19,7 +19,7 @@ const MAX_ROW_COUNT = 12;
 /** Active trips first, then the most recently edited. */
 function compareTrips(first: Trip, second: Trip): number {
   const activeOrder = Number(second.status === 'active') - Number(first.status === 'active');
-  return activeOrder || Date.parse(second.updatedAt) - Date.parse(first.updatedAt);
+  return activeOrder || compareByLastEdit(first, second);
 }
 
 function describeTrip(trip: Trip, units: UnitSystem): string {

@@ -39,7 +39,7 @@ export function ArrivalPrompt({ state, onEnd }: { state: ArrivedState; onEnd: ()
       <Divider />
       {hasNextLeg(state) ? (
         <>
-          <NextStopRow plan={plan} legIndex={legIndex + 1} />
+          <NextStopRow stop={plan.stops[legIndex + 1]} travel={plan.route.legs[legIndex + 1]} />
           <View style={styles.row}>
             <Button variant="destructive" label={t('navigation.end.action')} onPress={onEnd} style={styles.button} />
             <Button

@@ -2,6 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../../shared/theme';
+import { useToast } from '../../../shared/toast';
 import { endTrip } from '../guidance/guidanceActions';
 import type { GuidanceSession } from '../guidance/guidanceStore';
 import { useFollowingMap } from '../hooks/useFollowingMap';
@@ -14,13 +15,15 @@ import { EndTripSheet } from './EndTripSheet';
 import { GuidanceControls } from './GuidanceControls';
 import { GuidanceHud } from './GuidanceHud';
 import { GuidanceMap } from './GuidanceMap';
-import { BottomPanel } from './MapPanels';
+import { BottomPanel, FloatingPanel } from './MapPanels';
 import { TurnCard } from './TurnCard';
+import { ToastStrip } from './TurnCardStrips';
 
 export function GuidanceView({ session }: { session: GuidanceSession }): ReactElement {
   const state = session.navigation;
   const theme = useMapTheme(state.fix ?? getDeparture(state.plan.route, state.legIndex));
   const { followProps, recenterMap, measurePanel } = useFollowingMap(theme);
+  const toast = useToast();
   const [isEndVisible, setIsEndVisible] = useState(false);
 
   const requestEnd = (): void => (isAtDestination(state) ? endTrip() : setIsEndVisible(true));
@@ -44,6 +47,11 @@ export function GuidanceView({ session }: { session: GuidanceSession }): ReactEl
             onRecenter={recenterMap}
           />
         </>
+      )}
+      {state.phase === 'arrived' && toast && (
+        <FloatingPanel style={styles.turnCard}>
+          <ToastStrip {...toast} />
+        </FloatingPanel>
       )}
       <BottomPanel style={styles.panel} onLayout={measurePanel}>
         {state.phase === 'navigating' ? (

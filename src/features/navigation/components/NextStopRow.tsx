@@ -1,18 +1,24 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { Waypoint } from '../../../shared/api/types';
 import { AppText } from '../../../shared/components/AppText';
 import { WaypointPin } from '../../../shared/map/WaypointPin';
 import { useUnits } from '../../../store/rig/rigStore';
 import { joinFacts } from '../../places/utils/joinFacts';
-import type { GuidancePlan } from '../machine/types';
+import type { TravelEstimate } from '../machine/progress';
 import { formatTravelEstimate } from '../utils/describeGuidance';
 
-/** The stop at the end of a leg, with the drive to it. */
-export function NextStopRow({ plan, legIndex }: { plan: GuidancePlan; legIndex: number }): ReactElement {
+/** The next stop, with the drive to it. */
+export function NextStopRow({
+  stop: { kind, name },
+  travel,
+}: {
+  stop: Waypoint;
+  travel: TravelEstimate;
+}): ReactElement {
   const { t } = useTranslation();
-  const estimate = formatTravelEstimate(plan.route.legs[legIndex], useUnits());
-  const { kind, name } = plan.stops[legIndex];
+  const estimate = formatTravelEstimate(travel, useUnits());
   return (
     <View accessible style={styles.row}>
       <WaypointPin kind={kind} size={44} />

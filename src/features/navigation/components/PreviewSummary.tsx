@@ -23,6 +23,7 @@ export function PreviewSummary({ trip, position }: { trip: Trip; position: PlanP
   const staleReason = describeStalePlan(position, trip, useRig());
   const endMile = getArrival(plan.route, plan.stops.length - 1).routeMile;
   const { distanceMi, durationMin } = estimateTravel(plan.route, routeMile, endMile);
+  const travelToStop = estimateTravel(plan.route, routeMile, getArrival(plan.route, legIndex).routeMile);
   const stopCount = plan.stops.length - legIndex;
   const isLargeText = useIsLargeText();
   const distanceCell = { label: t('navigation.hud.distance'), value: formatDistance(distanceMi, units) };
@@ -32,7 +33,7 @@ export function PreviewSummary({ trip, position }: { trip: Trip; position: PlanP
     <>
       <StatCells cells={isLargeText ? [distanceCell, timeCell] : [distanceCell, timeCell, stopsCell]} />
       <Divider />
-      <NextStopRow plan={plan} legIndex={legIndex} />
+      <NextStopRow stop={plan.stops[legIndex]} travel={travelToStop} />
       {staleReason !== null && (
         <Banner tone="warning" title={staleReason} message={t('navigation.preview.replanFirst')} />
       )}

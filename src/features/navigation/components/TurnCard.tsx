@@ -5,20 +5,23 @@ import { Button } from '../../../shared/components/Button';
 import { roundManeuverDistance } from '../../../shared/format/travel';
 import { useLocationPermission } from '../../../shared/hooks/useLocationPermission';
 import { spacing } from '../../../shared/theme';
+import { useToast } from '../../../shared/toast';
 import { useUnits } from '../../../store/rig/rigStore';
 import { findAllowRoadAction } from '../guidance/roadActions';
 import { useIsFixStale } from '../hooks/useIsFixStale';
 import type { NavigatingState } from '../machine/types';
-import { describeBanner, describeNotice, formatExitLabel } from '../utils/describeGuidance';
+import { describeBanner, formatExitLabel } from '../utils/describeGuidance';
+import { describeNotice } from '../utils/describeNotice';
 import { LocationDeniedBanner } from './LocationDeniedBanner';
 import { ManeuverRow } from './ManeuverRow';
 import { FloatingPanel } from './MapPanels';
 import { MessageRow } from './MessageRow';
-import { FollowingStrip, NoticeStrip } from './TurnCardStrips';
+import { FollowingStrip, NoticeStrip, ToastStrip } from './TurnCardStrips';
 
 export function TurnCard({ state }: { state: NavigatingState }): ReactElement {
   const units = useUnits();
   const isOffline = useIsOffline();
+  const toast = useToast();
   const isFixStale = useIsFixStale(state.fix);
   if (useLocationPermission().permission === 'denied') {
     return <LocationDeniedBanner purpose="navigation" />;
@@ -29,7 +32,11 @@ export function TurnCard({ state }: { state: NavigatingState }): ReactElement {
     return (
       <FloatingPanel>
         <MessageRow {...banner} />
-        {allowAction && <Button {...allowAction} variant="outlined" style={styles.action} />}
+        {allowAction ? (
+          <Button {...allowAction} variant="outlined" style={styles.action} />
+        ) : (
+          toast && <ToastStrip {...toast} />
+        )}
       </FloatingPanel>
     );
   }
@@ -43,7 +50,9 @@ export function TurnCard({ state }: { state: NavigatingState }): ReactElement {
         title={title}
         exitLabel={formatExitLabel(maneuver)}
       />
-      {notice ? <NoticeStrip {...notice} /> : following && <FollowingStrip kind={following.kind} />}
+      {notice && <NoticeStrip {...notice} />}
+      {toast && <ToastStrip {...toast} />}
+      {!notice && !toast && following && <FollowingStrip kind={following.kind} />}
     </FloatingPanel>
   );
 }

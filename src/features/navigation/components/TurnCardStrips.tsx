@@ -3,10 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ManeuverKind } from '../../../shared/api/types';
 import { AppText } from '../../../shared/components/AppText';
+import { Button } from '../../../shared/components/Button';
 import { Icon } from '../../../shared/components/Icon';
 import { ManeuverIcon } from '../../../shared/components/ManeuverIcon';
+import { formatDistance } from '../../../shared/format/travel';
 import { getTint, sizes, spacing, usePalette } from '../../../shared/theme';
-import type { GuidanceNotice } from '../utils/describeGuidance';
+import { hideToast, type ToastContent } from '../../../shared/toast';
+import { useUnits } from '../../../store/rig/rigStore';
+import type { GuidanceNotice } from '../utils/describeNotice';
+
+/** The smallest distance that `formatDistance` does not round to zero. */
+const MIN_DISPLAYED_DISTANCE_MI = 0.05;
 
 export function FollowingStrip({ kind }: { kind: ManeuverKind }): ReactElement {
   const { t } = useTranslation();
@@ -23,7 +30,8 @@ export function FollowingStrip({ kind }: { kind: ManeuverKind }): ReactElement {
   );
 }
 
-export function NoticeStrip({ icon, text }: GuidanceNotice): ReactElement {
+export function NoticeStrip({ icon, text, distanceMi = 0 }: GuidanceNotice): ReactElement {
+  const units = useUnits();
   const palette = usePalette();
   const colorStyle = { backgroundColor: getTint('warning', palette), borderColor: palette.divider };
   return (
@@ -32,6 +40,34 @@ export function NoticeStrip({ icon, text }: GuidanceNotice): ReactElement {
       <AppText variant="bodyStrong" color="warning" style={styles.text}>
         {text}
       </AppText>
+      {distanceMi >= MIN_DISPLAYED_DISTANCE_MI && (
+        <AppText variant="name" color="warning">
+          {formatDistance(distanceMi, units)}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+/** The app's toast during guidance. At the bottom of the screen it would cover the HUD and the map's credit. */
+export function ToastStrip({ message, action }: ToastContent): ReactElement {
+  const { surfaceRaised, divider } = usePalette();
+  return (
+    <View style={[styles.strip, { backgroundColor: surfaceRaised, borderColor: divider }]}>
+      <AppText onPress={hideToast} style={styles.text}>
+        {message}
+      </AppText>
+      {action && (
+        <Button
+          variant="text"
+          label={action.label}
+          style={styles.toastAction}
+          onPress={() => {
+            hideToast();
+            action.onPress();
+          }}
+        />
+      )}
     </View>
   );
 }
@@ -48,4 +84,5 @@ const styles = StyleSheet.create({
   },
   then: { minWidth: 64, marginRight: spacing.xs },
   text: { flex: 1 },
+  toastAction: { marginRight: -spacing.md, marginVertical: -spacing.xs },
 });

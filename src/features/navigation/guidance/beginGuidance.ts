@@ -4,6 +4,7 @@ import type { Trip } from '../../../shared/api/types';
 import { activateTrip } from '../../../shared/trip/tripStatus';
 import { getIsPro } from '../../../store/entitlement/entitlementStore';
 import { useSavedGuidanceStore } from '../../../store/guidance/savedGuidance';
+import { useSavedProgressStore } from '../../../store/guidance/savedProgress';
 import { getRig } from '../../../store/rig/rigStore';
 import { loadRoute } from '../../../store/routes/routeStore';
 import { planTrip } from '../../../store/trips/tripPlanning';
@@ -45,7 +46,8 @@ export async function loadStartPosition(tripId: string): Promise<PlanPosition> {
   }
   const tripRoute = await loadRoute(trip.routeId);
   const { replannedRoute } = useSavedGuidanceStore.getState();
-  return selectStartPosition({ trip, tripRoute, replannedRoute, rig: getRig() });
+  const { progress } = useSavedProgressStore.getState();
+  return selectStartPosition({ trip, tripRoute, replannedRoute, progress, rig: getRig() });
 }
 
 function isPlanCurrent(tripId: string, position: PlanPosition): boolean {
@@ -65,10 +67,10 @@ export async function beginGuidance(tripId: string, signal: AbortSignal): Promis
   if (signal.aborted) {
     return;
   }
-  const { plan, plannedRig, legIndex } = position;
+  const { plan, plannedRig, legIndex, routeMile } = position;
   useGuidanceStore.setState({ session: null });
   updateTrip(tripId, (trip) => activateTrip(restartIfFinished(trip)));
-  const navigation = createNavigationState(plan, legIndex);
+  const navigation = createNavigationState(plan, legIndex, routeMile);
   useGuidanceStore.setState({ session: { tripId, plannedRig, navigation, roadsideStops: null } });
   // The sensors are already running while a car is connected.
   const { fix } = usePositionStore.getState();

@@ -8,7 +8,6 @@ import { hasNextLeg } from '../machine/progress';
 import type { NavigatingState } from '../machine/types';
 import { isNearStop } from '../utils/describeGuidance';
 import { dispatchEvent, getSession, useGuidanceStore } from './guidanceStore';
-import { reconcileWithTrip } from './watchTrip';
 
 /** Stops guidance. The trip stays active, and resumes at its next stop. */
 export function pauseTrip(): void {
@@ -35,7 +34,6 @@ export function continueTrip(): boolean {
   const isPro = getIsPro();
   if (isPro) {
     dispatchEvent({ type: 'continue' });
-    reconcileWithTrip();
   }
   return isPro;
 }

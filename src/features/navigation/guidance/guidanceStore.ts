@@ -35,6 +35,17 @@ export function subscribeToEffects(listener: EffectListener): Unsubscribe {
   return () => void effectListeners.delete(listener);
 }
 
+/** A listener can dispatch too. Its effects must run last, since the last utterance is the one that is heard. */
+const pendingEffects: NavigationEffect[] = [];
+
+function flushEffects(): void {
+  const effect = pendingEffects.shift();
+  if (effect !== undefined) {
+    effectListeners.forEach((listener) => listener(effect));
+    flushEffects();
+  }
+}
+
 /** Runs the state machine, stores its state together with `changes`, then reports its effects. */
 export function dispatchEvent(event: NavigationEvent, changes: Partial<GuidanceSession> = {}): void {
   const session = getSession();
@@ -42,6 +53,7 @@ export function dispatchEvent(event: NavigationEvent, changes: Partial<GuidanceS
     return;
   }
   const { state, effects } = reduceNavigation(session.navigation, event);
+  pendingEffects.push(...effects);
   useGuidanceStore.setState({ session: { ...session, ...changes, navigation: state } });
-  effects.forEach((effect) => effectListeners.forEach((listener) => listener(effect)));
+  flushEffects();
 }

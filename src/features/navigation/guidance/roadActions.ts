@@ -1,6 +1,6 @@
 import { t } from '../../../i18n';
 import type { AvoidedRoad } from '../../../shared/api/types';
-import { showToast } from '../../../shared/toast';
+import { hideToast, showToast } from '../../../shared/toast';
 import { requireTrip, updateTrip } from '../../../store/trips/tripStore';
 import { getRouteMile } from '../machine/progress';
 import { isRouteUnsafe } from '../machine/replanning';
@@ -47,6 +47,7 @@ function allowRoadAhead(): void {
   const session = getSession();
   if (session !== null) {
     const { tripId, navigation } = session;
+    hideToast();
     removeAvoidedRoads(tripId, (road) => isRoadOnRoute(road, navigation.plan.route, getRouteMile(navigation)));
   }
 }

@@ -65,15 +65,18 @@ function completeStop(tripId: string, stopId: string): void {
   }
 }
 
+export function speakIfEnabled(speech: SpeechService, text: string): void {
+  if (usePreferencesStore.getState().isVoiceEnabled) {
+    speech.speak(text);
+  }
+}
+
 /** Performs the I/O that the state machine requests. */
 export function runEffects(tripId: string, speech: SpeechService): Unsubscribe {
   const unsubscribeEffects = subscribeToEffects((effect) => {
     switch (effect.type) {
       case 'speak':
-        if (usePreferencesStore.getState().isVoiceEnabled) {
-          speech.speak(formatUtterance(effect.prompts, requireRig().units));
-        }
-        return;
+        return speakIfEnabled(speech, formatUtterance(effect.prompts, requireRig().units));
       case 'requestRoute':
         return void replanRoute(tripId, effect.fix);
       case 'completeStop':

@@ -1,57 +1,56 @@
+import type { Trip } from '../../../shared/api/types';
 import type { Unsubscribe } from '../../../shared/services/device';
 import { getRig, useRigStore } from '../../../store/rig/rigStore';
 import { getTrip, useTripStore } from '../../../store/trips/tripStore';
-import { isAtDestination } from '../machine/progress';
+import { isAtDestination, isSkippedStopAhead } from '../machine/progress';
 import { isRouteUnsafe } from '../machine/replanning';
-import { findReplanReason, listRemainingStops } from '../utils/tripPlan';
-import { dispatchEvent, getReplan, getSession, useGuidanceStore } from './guidanceStore';
+import type { NavigatingState, ReplanReason } from '../machine/types';
+import { findReplanReason, isTripFinished } from '../utils/tripPlan';
+import { dispatchEvent, getSession, useGuidanceStore } from './guidanceStore';
 
-/** Stops guidance if its trip is gone or finished, and re-plans if the route no longer suits the trip or the rig. */
-export function reconcileWithTrip({ isRoadAllowedAgain = false } = {}): void {
-  const session = getSession();
-  if (session === null) {
-    return;
-  }
-  const { tripId, plannedRig, navigation } = session;
-  const trip = getTrip(tripId);
-  const rig = getRig();
-  const isFinished = trip !== undefined && (trip.status === 'completed' || listRemainingStops(trip).length === 0);
-  if (trip === undefined || rig === null || (isFinished && !isAtDestination(navigation))) {
-    useGuidanceStore.setState({ session: null });
-    return;
-  }
-  if (navigation.phase === 'arrived') {
-    return;
-  }
-  const fallbackReason = isRoadAllowedAgain || isRouteUnsafe(navigation) ? 'tripChanged' : null;
-  const reason = findReplanReason({ ...navigation, plannedRig }, trip, rig) ?? fallbackReason;
-  const currentReason = navigation.replan?.reason;
+function updateReplan(state: NavigatingState, reason: ReplanReason | null): void {
+  const currentReason = state.replan?.reason;
   const isCovered = reason === currentReason || (reason === 'tripChanged' && currentReason === 'offRoute');
   if (reason !== null && !isCovered) {
     dispatchEvent({ type: 'replanNeeded', reason });
+  } else if (reason === null && isRouteUnsafe(state)) {
+    dispatchEvent({ type: 'replanCancelled' });
   }
 }
 
-/** Follows edits from this phone, from another phone, and signing out. */
-export function watchTrip(tripId: string): Unsubscribe {
-  const unsubscribeTrips = useTripStore.subscribe((...states) => {
-    const [roadCount, previousRoadCount] = states.map((state) => state.tripsById.get(tripId)?.avoidedRoads.length ?? 0);
-    reconcileWithTrip({ isRoadAllowedAgain: roadCount < previousRoadCount });
-  });
-  const unsubscribeRig = useRigStore.subscribe(() => reconcileWithTrip());
-  // A re-plan can end without covering an edit: the vehicle rejoined, or the edit came during the request.
-  const unsubscribeGuidance = useGuidanceStore.subscribe(({ session }, previousState) => {
-    if (
-      getReplan(session) === null &&
-      getReplan(previousState.session) !== null &&
-      session?.navigation.phase === 'navigating'
-    ) {
-      reconcileWithTrip();
+function countAvoidedRoads(trip: Trip | undefined): number {
+  return trip?.avoidedRoads.length ?? 0;
+}
+
+/**
+ * Checks the route against the trip and the rig after each change to either or to guidance, and re-plans if it no
+ * longer suits them. Calls `onTripUnavailable` when the trip is deleted or completed by anything but guidance.
+ */
+export function watchTrip(tripId: string, onTripUnavailable: () => void): Unsubscribe {
+  const checkRoute = ({ isRoadAllowedAgain = false } = {}): void => {
+    const session = getSession();
+    if (session === null) {
+      return;
     }
-  });
-  return () => {
-    unsubscribeGuidance();
-    unsubscribeTrips();
-    unsubscribeRig();
+    const { plannedRig, navigation: state } = session;
+    const trip = getTrip(tripId);
+    const rig = getRig();
+    if (trip === undefined || rig === null || (isTripFinished(trip) && !isAtDestination(state))) {
+      onTripUnavailable();
+    } else if (state.phase === 'navigating') {
+      const hasNeedlessDetour = isSkippedStopAhead(state) || (isRoadAllowedAgain && !isRouteUnsafe(state));
+      const fallbackReason = hasNeedlessDetour ? 'tripChanged' : null;
+      updateReplan(state, findReplanReason({ ...state, plannedRig }, trip, rig) ?? fallbackReason);
+    }
   };
+
+  const unsubscribeFunctions = [
+    useTripStore.subscribe(({ tripsById }, previousState) => {
+      const previousRoadCount = countAvoidedRoads(previousState.tripsById.get(tripId));
+      checkRoute({ isRoadAllowedAgain: countAvoidedRoads(tripsById.get(tripId)) < previousRoadCount });
+    }),
+    useRigStore.subscribe(() => checkRoute()),
+    useGuidanceStore.subscribe(() => checkRoute()),
+  ];
+  return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
 }

@@ -67,6 +67,15 @@ export function isAtDestination(state: NavigationState): boolean {
   return state.phase === 'arrived' && !hasNextLeg(state);
 }
 
+/** Such an arrival prompt can stay open all night, so the GPS is off during it. */
+export function isAtLongStop(state: NavigationState): boolean {
+  return isAtDestination(state) || (state.phase === 'arrived' && state.plan.stops[state.legIndex].kind === 'overnight');
+}
+
+export function isSkippedStopAhead({ plan, legIndex, routeMile }: NavigatingState): boolean {
+  return routeMile < getDeparture(plan.route, legIndex).routeMile;
+}
+
 /** The last route mile at which the vehicle was on the route. */
 export function getRouteMile(state: NavigationState): number {
   return state.phase === 'arrived' ? getArrival(state.plan.route, state.legIndex).routeMile : state.routeMile;

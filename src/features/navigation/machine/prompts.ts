@@ -8,6 +8,7 @@ import type {
   NavigatingState,
   NavigationState,
   Prompt,
+  PromptHistory,
   PromptStage,
   Transition,
 } from './types';
@@ -26,23 +27,30 @@ const FUEL_NOTICE_DISTANCE_MI = 3;
 const STAGE_MERGE_RATIO = 1.5;
 const PROMPT_DURATION_SECONDS = 4;
 
-/** Adds one utterance to a transition. */
-export function speakPrompts<State extends NavigationState>(
-  { state, effects }: Transition<State>,
+export function isSpeaking({ fix, speakingUntilMs }: NavigationState): boolean {
+  return fix !== null && fix.timestampMs < speakingUntilMs;
+}
+
+/** The history of the utterances that have ended. */
+function getCompletedHistory(state: NavigatingState): PromptHistory {
+  return isSpeaking(state) ? state.previousHistory : state.history;
+}
+
+/** Adds one utterance to a transition. The prompts of an utterance that it interrupts become due again. */
+export function speakPrompts(
+  { state, effects }: Transition<NavigatingState>,
   prompts: Prompt[],
-): Transition<State> {
+  history: PromptHistory = getCompletedHistory(state),
+): Transition<NavigatingState> {
   if (prompts.length === 0) {
     return { state, effects };
   }
   const durationMs = prompts.length * PROMPT_DURATION_SECONDS * millisecondsInSecond;
+  const speakingUntilMs = (state.fix?.timestampMs ?? 0) + durationMs;
   return {
-    state: { ...state, speakingUntilMs: (state.fix?.timestampMs ?? 0) + durationMs },
+    state: { ...state, history, previousHistory: getCompletedHistory(state), speakingUntilMs },
     effects: [...effects, { type: 'speak', prompts }],
   };
-}
-
-export function isSpeaking({ fix, speakingUntilMs }: NavigationState): boolean {
-  return fix !== null && fix.timestampMs < speakingUntilMs;
 }
 
 /** The warnings after `startMile` that are near enough to announce, up to the next stop. */
@@ -119,7 +127,7 @@ export function announceProgress(
   transition: Transition<NavigatingState>,
   openingPrompts: Prompt[],
 ): Transition<NavigatingState> {
-  const { state, effects } = transition;
+  const { state } = transition;
   const { routeMile } = state;
   const maneuver = findNextManeuver(state);
   const stage = findDueStage(state, maneuver);
@@ -129,7 +137,7 @@ export function announceProgress(
   }
 
   const prompts = [...openingPrompts];
-  const history = { ...state.history };
+  const history = { ...getCompletedHistory(state), maneuver: state.history.maneuver };
   for (const prompt of stage === null ? [] : listManeuverPrompts(state, maneuver, stage)) {
     prompts.push(prompt);
     history.maneuver = { index: prompt.maneuver.index, stage: prompt.stage };
@@ -145,5 +153,5 @@ export function announceProgress(
     prompts.push({ kind: 'fuelGap', notice, distanceMi: notice.routeMile - routeMile });
     history.fuelNoticeMile = notice.routeMile;
   }
-  return speakPrompts({ state: { ...state, history }, effects }, prompts);
+  return speakPrompts(transition, prompts, history);
 }

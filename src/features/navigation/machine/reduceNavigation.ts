@@ -1,11 +1,12 @@
 import { measureDistanceM } from '../../../shared/geometry/distance';
 import type { PositionFix } from '../../../shared/services/device';
-import { isAccurate, toMiles } from './fixes';
-import { findManeuverAtMile, getDeparture, hasNextLeg, startsWithTurnAround } from './progress';
+import { getCourseDeg, isAccurate, toMiles } from './fixes';
+import { findManeuverAtMile, getDeparture, hasNextLeg, isAtLongStop, startsWithTurnAround } from './progress';
 import { announceProgress, isSpeaking, speakPrompts } from './prompts';
 import { isRouteUnsafe, recordReplanFailure, requestRouteIfDue, startReplan } from './replanning';
-import { hasReachedStop, isDrivingNextLeg, JOIN_RADIUS_M, trackFix } from './tracking';
+import { hasReachedStop, isDrivingNextLeg, JOIN_RADIUS_M, trackDetour, trackFix } from './tracking';
 import type {
+  ArrivedState,
   GuidancePlan,
   NavigatingState,
   NavigationEvent,
@@ -17,23 +18,31 @@ import type {
 
 /** A fix up to this much older than the last one was delivered late. An older one means that the clock was set back. */
 const MAX_FIX_DELAY_MS = 30_000;
+/** After this long without a match, the last route mile says nothing about what the vehicle has passed. */
+const MAX_MATCH_AGE_MS = 300_000;
 
 const EMPTY_HISTORY: PromptHistory = { maneuver: null, warningMile: -Infinity, fuelNoticeMile: -Infinity };
+const INITIAL_SPEECH_STATE = { history: EMPTY_HISTORY, previousHistory: EMPTY_HISTORY, speakingUntilMs: 0 };
 
-export function createNavigationState(plan: GuidancePlan, legIndex: number): NavigatingState {
+/** `routeMile` is on an earlier leg than `legIndex` when guidance resumes before a skipped stop. */
+export function createNavigationState(
+  plan: GuidancePlan,
+  legIndex: number,
+  routeMile: number = getDeparture(plan.route, legIndex).routeMile,
+): NavigatingState {
   return {
+    ...INITIAL_SPEECH_STATE,
     phase: 'navigating',
     plan,
     legIndex,
-    firstLegIndex: legIndex,
+    firstLegIndex: Math.min(legIndex, findManeuverAtMile(plan.route, routeMile).legIndex),
     joinRadiusM: JOIN_RADIUS_M,
-    routeMile: getDeparture(plan.route, legIndex).routeMile,
+    routeMile,
     tracking: { status: 'locating' },
     replan: null,
-    history: EMPTY_HISTORY,
     fuelNotices: [],
     fix: null,
-    speakingUntilMs: 0,
+    courseDeg: null,
   };
 }
 
@@ -41,10 +50,27 @@ function keepState(state: NavigationState): Transition {
   return { state, effects: [] };
 }
 
-function arriveAtStop({ plan, legIndex, fuelNotices, fix, speakingUntilMs }: NavigatingState): Transition {
-  const stop = plan.stops[legIndex];
-  const state: NavigationState = { phase: 'arrived', plan, legIndex, fuelNotices, fix, speakingUntilMs };
-  return speakPrompts({ state, effects: [{ type: 'completeStop', stop }] }, [{ kind: 'arrival', stop }]);
+/** Makes the next fix search the whole leg and announce the next maneuver again. */
+function resetTracking(state: NavigatingState): NavigatingState {
+  return { ...state, ...INITIAL_SPEECH_STATE, tracking: { status: 'locating' } };
+}
+
+function isMatchExpired({ tracking }: NavigatingState, fix: PositionFix): boolean {
+  return tracking.status === 'onRoute' && fix.timestampMs - tracking.matchedAtMs > MAX_MATCH_AGE_MS;
+}
+
+function arriveAtStop(state: NavigatingState): Transition {
+  const stop = state.plan.stops[state.legIndex];
+  const transition = speakPrompts({ state, effects: [{ type: 'completeStop', stop }] }, [{ kind: 'arrival', stop }]);
+  const { plan, legIndex, fuelNotices, fix, courseDeg, speakingUntilMs } = transition.state;
+  return { ...transition, state: { phase: 'arrived', plan, legIndex, fuelNotices, fix, courseDeg, speakingUntilMs } };
+}
+
+/** After a long stop the last fix is outdated, so the leg waits for a new one. */
+function startNextLeg(state: ArrivedState): Transition {
+  const { plan, legIndex, fix, courseDeg, fuelNotices } = state;
+  const nextState = { ...createNavigationState(plan, legIndex + 1), fuelNotices };
+  return isAtLongStop(state) ? keepState(nextState) : applyFix({ ...nextState, fix, courseDeg });
 }
 
 /** Until a new route arrives, guidance follows the current one through the skipped stop. */
@@ -76,7 +102,7 @@ function followRoute(previousState: NavigatingState, fix: PositionFix): Transiti
   }
   if (previousStatus === 'offRoute') {
     const replan = state.replan?.reason === 'offRoute' ? null : state.replan;
-    return announceProgress(requestRouteIfDue({ ...state, replan, history: EMPTY_HISTORY }), [{ kind: 'rejoined' }]);
+    return announceProgress(requestRouteIfDue({ ...state, ...INITIAL_SPEECH_STATE, replan }), [{ kind: 'rejoined' }]);
   }
   const prompts = previousStatus === 'locating' ? listDeparturePrompts(state) : [];
   const isMatched = state.tracking.status === 'onRoute' && state.tracking.missCount === 0;
@@ -94,15 +120,19 @@ function applyFix(state: NavigationState): Transition {
     const hasLeftStop = hasNextLeg(state) && !isSpeaking(state) && isDrivingNextLeg(state, fix);
     return { state, effects: hasLeftStop ? [{ type: 'requestContinue' }] : [] };
   }
-  return isRouteUnsafe(state) ? requestRouteIfDue(state) : followRoute(state, fix);
+  if (isRouteUnsafe(state)) {
+    return requestRouteIfDue(trackDetour(state, fix));
+  }
+  return followRoute(isMatchExpired(state, fix) ? resetTracking(state) : state, fix);
 }
 
 function receiveFix(state: NavigationState, fix: PositionFix): Transition {
   const delayMs = (state.fix?.timestampMs ?? -Infinity) - fix.timestampMs;
+  const courseDeg = getCourseDeg(fix) ?? state.courseDeg;
   if (delayMs < 0) {
-    return applyFix({ ...state, fix });
+    return applyFix({ ...state, fix, courseDeg });
   }
-  return delayMs <= MAX_FIX_DELAY_MS ? keepState(state) : applyFix({ ...state, fix, speakingUntilMs: 0 });
+  return delayMs <= MAX_FIX_DELAY_MS ? keepState(state) : applyFix({ ...state, fix, courseDeg, speakingUntilMs: 0 });
 }
 
 function replacePlan(state: NavigatingState, plan: GuidancePlan): Transition {
@@ -111,7 +141,7 @@ function replacePlan(state: NavigatingState, plan: GuidancePlan): Transition {
   }
   // The route starts on the nearest road, which can be far from a vehicle at a campsite.
   const joinRadiusM = JOIN_RADIUS_M + measureDistanceM(state.replan.requestFix, getDeparture(plan.route, 0));
-  return applyFix({ ...createNavigationState(plan, 0), fix: state.fix, joinRadiusM });
+  return applyFix({ ...createNavigationState(plan, 0), fix: state.fix, courseDeg: state.courseDeg, joinRadiusM });
 }
 
 /** The guidance state machine. It has no I/O and no clock: time comes from the fixes, and the caller runs the effects. */
@@ -120,18 +150,18 @@ export function reduceNavigation(state: NavigationState, event: NavigationEvent)
   switch (event.type) {
     case 'fix':
       return receiveFix(state, event.fix);
-    case 'continue': {
-      const { plan, legIndex, fix, fuelNotices } = state;
-      return !isNavigating && hasNextLeg(state)
-        ? applyFix({ ...createNavigationState(plan, legIndex + 1), fix, fuelNotices })
-        : keepState(state);
-    }
+    case 'signalLost':
+      return isNavigating ? speakPrompts({ state, effects: [] }, [{ kind: 'signalLost' }]) : keepState(state);
+    case 'continue':
+      return !isNavigating && hasNextLeg(state) ? startNextLeg(state) : keepState(state);
     case 'skip':
       return isNavigating && hasNextLeg(state) ? skipStop(state) : keepState(state);
     case 'markReached':
       return isNavigating ? arriveAtStop(state) : keepState(state);
     case 'replanNeeded':
       return isNavigating ? startReplan(state, event.reason) : keepState(state);
+    case 'replanCancelled':
+      return isNavigating ? applyFix({ ...resetTracking(state), replan: null }) : keepState(state);
     case 'replanSucceeded':
       return isNavigating ? replacePlan(state, event.plan) : keepState(state);
     case 'replanFailed':

@@ -16,6 +16,8 @@ const OFF_ROUTE_ANGLE_DEG = 100;
 const OFF_ROUTE_FIX_COUNT = 4;
 /** Stricter than leaving the route, so that the status does not oscillate. */
 const REJOIN_TOLERANCE: Tolerance = { maxDistanceM: 30, maxAngleDeg: 45 };
+/** A vehicle within this tolerance has pulled over or turned around, and is not on a detour. */
+const ROADSIDE_TOLERANCE: Tolerance = { maxDistanceM: 100, maxAngleDeg: 180 };
 
 /** The largest position error to expect, as a multiple of the fix's accuracy radius. */
 const FIRST_FIX_ERROR_RATIO = 3;
@@ -30,7 +32,7 @@ const STOP_RADIUS_M = 100;
 const DEPARTURE_DISTANCE_M = 300;
 
 type Tolerance = Pick<MatchQuery, 'maxDistanceM' | 'maxAngleDeg'>;
-type SearchWindow = Pick<MatchQuery, 'startMile' | 'endMile' | 'expectedMile'>;
+type Search = Pick<MatchQuery, 'startMile' | 'endMile' | 'expectedMile'> & Partial<Pick<MatchQuery, 'headingDeg'>>;
 
 function getOnRouteTolerance({ accuracyM }: PositionFix): Tolerance {
   return {
@@ -39,8 +41,9 @@ function getOnRouteTolerance({ accuracyM }: PositionFix): Tolerance {
   };
 }
 
-function matchFix(state: NavigationState, fix: PositionFix, window: SearchWindow, tolerance: Tolerance): number | null {
-  const query = { position: fix, headingDeg: getCourseDeg(fix), ...window, ...tolerance };
+/** Without a `headingDeg` in `search`, the course of `fix` applies. */
+function matchFix(state: NavigationState, fix: PositionFix, search: Search, tolerance: Tolerance): number | null {
+  const query = { position: fix, headingDeg: getCourseDeg(fix), ...search, ...tolerance };
   return matchRouteMile(getRouteLine(state.plan.route), query);
 }
 
@@ -78,11 +81,9 @@ function matchWholeLeg(state: NavigatingState, fix: PositionFix): number | null 
   const startMile = getDeparture(state.plan.route, state.firstLegIndex).routeMile;
   const stopMile = getArrival(state.plan.route, state.legIndex).routeMile;
   const endMile = isNearStart(state, fix) ? Math.min(stopMile, startMile + toMiles(2 * state.joinRadiusM)) : stopMile;
-  const window = { startMile, endMile, expectedMile: state.routeMile };
-  if (state.tracking.status !== 'locating') {
-    return matchFix(state, fix, window, REJOIN_TOLERANCE);
-  }
-  const routeMile = matchFix(state, fix, window, getOnRouteTolerance(fix));
+  const search = { startMile, endMile, expectedMile: state.routeMile, headingDeg: state.courseDeg };
+  const tolerance = state.tracking.status === 'locating' ? getOnRouteTolerance(fix) : REJOIN_TOLERANCE;
+  const routeMile = matchFix(state, fix, search, tolerance);
   // The error of a first fix must not skip the turns out of a parking lot.
   return routeMile !== null && routeMile - startMile <= toMiles(FIRST_FIX_ERROR_RATIO * fix.accuracyM)
     ? startMile
@@ -110,6 +111,19 @@ export function trackFix(state: NavigatingState, fix: PositionFix): NavigatingSt
     return moveToMile(state, fix, routeMile);
   }
   return { ...state, tracking: { status: isNearStart(state, fix) ? 'joining' : 'offRoute' } };
+}
+
+/**
+ * Tracks a vehicle whose directions are paused. `routeMile` changes only when it leaves the route and rejoins it:
+ * rolling past an avoided point does not pass the hazard, which can be miles beyond its sign.
+ */
+export function trackDetour(state: NavigatingState, fix: PositionFix): NavigatingState {
+  if (state.tracking.status === 'offRoute') {
+    return trackFix(state, fix);
+  }
+  const search = { startMile: 0, endMile: Infinity, expectedMile: state.routeMile };
+  const hasLeftRoute = matchFix(state, fix, search, ROADSIDE_TOLERANCE) === null;
+  return hasLeftRoute ? { ...state, tracking: { status: 'offRoute' } } : state;
 }
 
 /** Arrival depends on the distance along the route, so that passing the stop earlier in the leg does not count. */

@@ -15,7 +15,7 @@ export interface FuelNotice {
 }
 
 export type Tracking =
-  /** No accurate fix has arrived on this leg. */
+  /** The position on the leg is unknown until the next accurate fix. */
   | { status: 'locating' }
   /** Beside the start of the leg, as in a parking lot. */
   | { status: 'joining' }
@@ -50,6 +50,8 @@ interface LegState {
   legIndex: number;
   fuelNotices: FuelNotice[];
   fix: PositionFix | null;
+  /** The last reliable course. A parked vehicle still faces it. */
+  courseDeg: number | null;
   /** The estimated end of the last prompt, on the clock of the fixes. */
   speakingUntilMs: number;
 }
@@ -64,6 +66,8 @@ export interface NavigatingState extends LegState {
   tracking: Tracking;
   replan: Replan | null;
   history: PromptHistory;
+  /** `history` without the last utterance, which is restored if that utterance is interrupted. */
+  previousHistory: PromptHistory;
 }
 
 export interface ArrivedState extends LegState {
@@ -74,10 +78,13 @@ export type NavigationState = NavigatingState | ArrivedState;
 
 export type NavigationEvent =
   | { type: 'fix'; fix: PositionFix }
+  | { type: 'signalLost' }
   | { type: 'continue' }
   | { type: 'skip' }
   | { type: 'markReached' }
   | { type: 'replanNeeded'; reason: ReplanReason }
+  /** The current route suits the trip and the rig again. */
+  | { type: 'replanCancelled' }
   | { type: 'replanSucceeded'; plan: GuidancePlan }
   | { type: 'replanFailed'; failure: ReplanFailure }
   | { type: 'fuelNoticesLoaded'; fuelNotices: FuelNotice[] };
@@ -101,6 +108,7 @@ export type Prompt =
   | { kind: 'fuelGap'; notice: FuelNotice; distanceMi: number }
   | { kind: 'arrival'; stop: Waypoint }
   | { kind: 'rejoined' }
+  | { kind: 'signalLost' }
   | { kind: 'replanning'; reason: ReplanReason }
   | { kind: 'replanFailed'; reason: ReplanReason; failure: ReplanFailure };
 

@@ -1,5 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import type { Trip } from '../../../shared/api/types';
+import { moveCoordinate } from '../../../shared/geometry/distance';
 import { getRouteLine } from '../../../shared/geometry/routeLine';
 import { saveRig } from '../../../store/rig/rigStore';
 import { getTrip, updateTrip } from '../../../store/trips/tripStore';
@@ -23,6 +24,14 @@ async function missTurnOffline() {
   const app = await renderGuidance();
   app.api.setReachable(false);
   await emitFixes(app, MISSED_TURN_FIXES);
+  return app;
+}
+
+async function avoidRoadOffline() {
+  const app = await renderGuidance();
+  app.api.setReachable(false);
+  await pressButton(app, 'Avoid this road');
+  await screen.findByText(/Directions are paused/);
   return app;
 }
 
@@ -78,13 +87,16 @@ test('Avoid this road saves the road on the trip and plans around it', async () 
   expect(app.api.getRequests('POST /route').map(({ body }) => body.avoidedRoads)).toEqual([avoidedRoads]);
 });
 
-test('just before a turn, Avoid this road avoids the road after it', async () => {
+test.each([
+  ['just before a turn', 63, 'I-40'],
+  ['half a mile before a highway exit', 360, 'Cinder Road'],
+])('%s, Avoid this road avoids the road after it', async (_, fixCount, roadName) => {
   const app = await renderGuidance();
-  await emitFixes(app, FIXES_BY_LEG[0].slice(0, 63));
+  await emitFixes(app, FIXES_BY_LEG[0].slice(0, fixCount));
 
   await pressButton(app, 'Avoid this road');
 
-  expect(getTrip(TRIP_ID)?.avoidedRoads).toMatchObject([{ roadName: 'I-40' }]);
+  expect(getTrip(TRIP_ID)?.avoidedRoads).toMatchObject([{ roadName }]);
 });
 
 test('a new route that still uses the avoided road is rejected', async () => {
@@ -105,6 +117,34 @@ test('with no other way, Use this road anyway resumes directions', async () => {
   expect(getTrip(TRIP_ID)?.avoidedRoads).toEqual([]);
 });
 
+test('offline, directions resume after a detour around the avoided road', async () => {
+  const app = await avoidRoadOffline();
+  const detourFix = { ...FIXES_BY_LEG[0][0], ...moveCoordinate(FIXES_BY_LEG[0][0], 0, 300) };
+
+  await emitFixes(app, [detourFix, FIXES_BY_LEG[0][100]]);
+
+  expect(screen.getByRole('heading', { name: /Cinder Road/ })).toBeOnTheScreen();
+  expect(getTrip(TRIP_ID)?.avoidedRoads).toHaveLength(1);
+});
+
+test('offline, driving on along the avoided road does not resume directions', async () => {
+  const app = await avoidRoadOffline();
+
+  await emitFixes(app, FIXES_BY_LEG[0].slice(0, 40));
+
+  expect(screen.getByText('Don’t take this road')).toBeOnTheScreen();
+});
+
+test('Undo after a route around the road arrives plans without the avoided road', async () => {
+  const app = await renderGuidance();
+  await pressButton(app, 'Avoid this road');
+  await screen.findByRole('heading', { name: /Arrive, Camp 1/ });
+
+  await pressButton(app, 'Undo');
+
+  expect(app.api.getRequests('POST /route').map(({ body }) => body.avoidedRoads.length)).toEqual([1, 0]);
+});
+
 test('a rig that changes during guidance gets a new route', async () => {
   const app = await renderGuidance();
 
@@ -112,4 +152,29 @@ test('a rig that changes during guidance gets a new route', async () => {
 
   expect(await screen.findByRole('heading', { name: /Arrive, Camp 1/ })).toBeOnTheScreen();
   expect(app.api.getRequests('POST /route').map(({ body }) => body.rig.heightIn)).toEqual([160]);
+});
+
+test('after a rig change at a stop, Continue pauses directions until a new route arrives', async () => {
+  const app = await renderGuidance({ handlers: { 'POST /route': () => new Promise(() => {}) } });
+  await emitFixes(app, FIXES_BY_LEG[0]);
+  await act(async () => saveRig(buildRig({ heightIn: 160 })));
+
+  await pressButton(app, 'Continue');
+
+  expect(screen.getByText('Your rig changed')).toBeOnTheScreen();
+  expect(app.device.spokenTexts.at(-1)).toBe('Checking the route for your rig’s new size.');
+});
+
+test('a route for a rig that changed again during its request gives no directions', async () => {
+  const responders: (() => void)[] = [];
+  const planRoute = () => new Promise((resolve) => responders.push(() => resolve(THREE_STOP_PLAN.route)));
+  const app = await renderGuidance({ handlers: { 'POST /route': planRoute } });
+  await act(async () => saveRig(buildRig({ heightIn: 155 })));
+  await waitFor(() => expect(responders).toHaveLength(1));
+  await act(async () => saveRig(buildRig({ heightIn: 160 })));
+
+  await act(async () => responders[0]());
+
+  await waitFor(() => expect(responders).toHaveLength(2));
+  expect(app.device.spokenTexts.at(-1)).toBe('Checking the route for your rig’s new size.');
 });

@@ -4,7 +4,7 @@ import { buildFreeEntitlement, createBillingStub } from '../../../store/entitlem
 import { deleteTrip, getTrip } from '../../../store/trips/tripStore';
 import { buildTrip } from '../../../testing/builders';
 import { restartApp } from '../../../testing/renderApp';
-import { THREE_STOP_PLAN } from '../testing/plans';
+import { LOW_CLEARANCE_ROUTE, THREE_STOP_PLAN } from '../testing/plans';
 import { emitFixes, FIXES_BY_LEG, pressButton, PREVIEW_STACK, renderGuidance, TRIP_ID } from '../testing/renderTrip';
 
 async function renderAtFirstStop() {
@@ -13,8 +13,9 @@ async function renderAtFirstStop() {
   return app;
 }
 
-async function resumeAfterRestart({ isPro }: { isPro: boolean }) {
+async function resumeAfterRestart({ isPro = true, isServerReachable = true }) {
   const app = await restartApp({ stack: PREVIEW_STACK, services: { billing: createBillingStub({ isPro }) } });
+  app.api.setReachable(isServerReachable);
   await pressButton(app, 'Resume');
 }
 
@@ -92,6 +93,28 @@ test('after a restart the trip resumes at the next leg', async () => {
   expect(await screen.findByText('Stop 2 of 3')).toBeOnTheScreen();
 });
 
+test('after a restart mid-leg, the preview shows only what is left to drive', async () => {
+  const app = await renderGuidance({ routes: [LOW_CLEARANCE_ROUTE] });
+  await emitFixes(app, FIXES_BY_LEG[0].slice(0, 300));
+
+  await restartApp({ stack: PREVIEW_STACK });
+
+  expect(await screen.findByLabelText(/^Distance: 5\.\d mi/)).toBeOnTheScreen();
+  expect(screen.queryByText(/13 ft/)).toBeNull();
+});
+
+test('after a stop is skipped offline, a restart resumes directions before that stop', async () => {
+  const app = await renderGuidance();
+  app.api.setReachable(false);
+  await pressButton(app, /Stop 1 of 3/);
+  await pressButton(app, /Skip this stop/);
+
+  await resumeAfterRestart({ isPro: true, isServerReachable: false });
+
+  expect(await screen.findByRole('heading', { name: /Turn left, I-40/ })).toBeOnTheScreen();
+  expect(screen.getByText('Stop 2 of 3')).toBeOnTheScreen();
+});
+
 test('an entitlement that lapses mid-leg guides to the stop, where Continue shows the Paywall', async () => {
   const app = await renderGuidance();
 
@@ -111,10 +134,11 @@ test('a leg that a restart interrupted resumes although the entitlement lapsed',
   expect(await screen.findByText('Stop 1 of 3')).toBeOnTheScreen();
 });
 
-test('guidance ends when another phone deletes the trip', async () => {
-  await renderGuidance();
+test('guidance ends, and says so, when another phone deletes the trip', async () => {
+  const app = await renderGuidance();
 
   await act(async () => deleteTrip(TRIP_ID));
 
   expect(await screen.findByRole('heading', { name: 'Trips' })).toBeOnTheScreen();
+  expect(app.device.spokenTexts.at(-1)).toMatch(/^Directions have stopped/);
 });

@@ -3,6 +3,7 @@ import { Dimensions } from 'react-native';
 import { navigationRef } from '../../../shared/navigation/navigationRef';
 import { buildPlace, buildRig, buildStop } from '../../../testing/builders';
 import type { Handlers } from '../../../testing/fakeApi';
+import { LOW_CLEARANCE_ROUTE } from '../testing/plans';
 import { emitFixes, FIXES_BY_LEG, pressButton, renderGuidance } from '../testing/renderTrip';
 
 const FIXES_TO_HIGHWAY = FIXES_BY_LEG[0].slice(0, 150);
@@ -36,6 +37,37 @@ test('a metric rig sees and hears metric distances', async () => {
 
   expect(screen.getByRole('heading', { name: /^800 m,/ })).toBeOnTheScreen();
   expect(app.device.spokenTexts).toEqual(['Drive on Beale Street. In 800 meters, turn left onto I-40.']);
+});
+
+test('the turn card shows a low clearance ahead with its distance', async () => {
+  const app = await renderGuidance({ routes: [LOW_CLEARANCE_ROUTE] });
+
+  await emitFixes(app, FIXES_BY_LEG[0].slice(0, 182));
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/13 ft.*0\.5 mi/);
+});
+
+test('the offline notice does not hide a following maneuver that is near', async () => {
+  const app = await renderGuidance({ isConnected: false });
+  await emitFixes(app, FIXES_TO_HIGHWAY);
+  expect(screen.getByText('Offline — following the saved route')).toBeOnTheScreen();
+
+  await emitFixes(app, FIXES_BY_LEG[0].slice(150, 380));
+
+  expect(screen.getByText('Then')).toBeOnTheScreen();
+});
+
+test('a signal that is lost while driving is spoken once', async () => {
+  const { device } = await renderGuidance();
+  jest.useFakeTimers();
+
+  act(() => {
+    device.emitPosition({ ...FIXES_BY_LEG[0][1], timestampMs: Date.now() + 1000 });
+    jest.advanceTimersByTime(120_000);
+  });
+  jest.useRealTimers();
+
+  expect(device.spokenTexts.slice(1)).toEqual(['GPS signal lost.']);
 });
 
 test('nothing is spoken with the voice off', async () => {

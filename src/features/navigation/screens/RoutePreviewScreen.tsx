@@ -7,6 +7,7 @@ import { Screen } from '../../../shared/components/Screen';
 import { ShimmerRows } from '../../../shared/components/Shimmer';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { useSavedGuidanceStore } from '../../../store/guidance/savedGuidance';
+import { useSavedProgressStore } from '../../../store/guidance/savedProgress';
 import { useRig } from '../../../store/rig/rigStore';
 import { useStoredRoute } from '../../../store/routes/routeStore';
 import { useTrip } from '../../../store/trips/tripStore';
@@ -18,10 +19,11 @@ export function RoutePreviewScreen({ route: { params } }: ScreenProps<'RoutePrev
   const trip = useTrip(params.tripId);
   const rig = useRig();
   const replannedRoute = useSavedGuidanceStore((state) => state.replannedRoute);
+  const progress = useSavedProgressStore((state) => state.progress);
   const { data: tripRoute, error, refetch } = useStoredRoute(trip?.routeId);
   const position = useMemo(
-    () => trip && tripRoute && selectStartPosition({ trip, tripRoute, replannedRoute, rig }),
-    [trip, tripRoute, replannedRoute, rig],
+    () => trip && tripRoute && selectStartPosition({ trip, tripRoute, replannedRoute, progress, rig }),
+    [trip, tripRoute, replannedRoute, progress, rig],
   );
 
   if (trip && position) {

@@ -4,8 +4,11 @@ import { getLookaheadMi, toMiles, type Lookahead } from '../machine/fixes';
 import { findManeuverAtMile, findNextManeuver, getSpeedMps } from '../machine/progress';
 import { getHeadingAtMile, matchRouteMile } from '../machine/routeMatching';
 import type { NavigatingState } from '../machine/types';
+import { formatExitLabel } from './describeGuidance';
 
 const ROAD_LOOKAHEAD: Lookahead = { minimumM: 100, seconds: 12 };
+/** A highway cannot be left before its exit, so the sign that the driver saw is about the exit. */
+const EXIT_LOOKAHEAD_MI = 1;
 const DISTANCE_PAST_TURN_M = 60;
 /** Within the server's tolerance, so that a route planned around a road never counts as using it. */
 const ROAD_TOLERANCE = { maxDistanceM: 3, maxAngleDeg: 30 };
@@ -19,12 +22,15 @@ export function findRoadAhead(state: NavigatingState): AvoidedRoad {
     maneuver.kind === 'arrive'
       ? (state.routeMile + maneuver.routeMile) / 2
       : maneuver.routeMile + Math.min(toMiles(DISTANCE_PAST_TURN_M), maneuver.distanceMi / 2);
-  const routeMile = lookaheadMile < maneuver.routeMile ? lookaheadMile : maneuverRoadMile;
+  const isExit = maneuver.kind === 'exit_left' || maneuver.kind === 'exit_right';
+  const isManeuverNear = maneuver.routeMile <= (isExit ? state.routeMile + EXIT_LOOKAHEAD_MI : lookaheadMile);
+  const routeMile = isManeuverNear ? maneuverRoadMile : lookaheadMile;
+  const roadManeuver = findManeuverAtMile(route, routeMile);
   const line = getRouteLine(route);
   return {
     ...getPointAtMile(line, routeMile),
     headingDeg: getHeadingAtMile(line, routeMile),
-    roadName: findManeuverAtMile(route, routeMile).roadName,
+    roadName: roadManeuver.roadName ?? formatExitLabel(roadManeuver),
   };
 }
 

@@ -6,7 +6,6 @@ import { measureDistanceM } from '../../../shared/geometry/distance';
 import type { FuelGap } from '../../../shared/trip/fuelGaps';
 import { listTripWarnings, type TripWarning } from '../../../shared/trip/routeWarnings';
 import { joinFacts } from '../../places/utils/joinFacts';
-import { isAccurate } from '../machine/fixes';
 import {
   findFollowingManeuver,
   findNextManeuver,
@@ -17,7 +16,6 @@ import {
   startsWithTurnAround,
   type TravelEstimate,
 } from '../machine/progress';
-import { findFuelNoticeAhead, listWarningsAhead } from '../machine/prompts';
 import type { GuidancePlan, NavigatingState, NavigationState, ReplanFailure, ReplanReason } from '../machine/types';
 import { describeReplanFailure } from './promptText';
 
@@ -37,11 +35,6 @@ export interface MessageBanner {
   isWarning: boolean;
   title: string;
   detail: string | null;
-}
-
-export interface GuidanceNotice {
-  icon: IconName;
-  text: string;
 }
 
 function describeReplan(reason: Exclude<ReplanReason, 'tripChanged'>, failure: ReplanFailure | null): MessageBanner {
@@ -102,37 +95,6 @@ export function listPlanWarnings(
   // A warning's `waypointIndex` counts the origin, which is not one of the plan's stops.
   const origin = { ...stops[0], name: t('navigation.origin') };
   return listTripWarnings({ route, waypoints: [origin, ...stops], fuelGaps, units });
-}
-
-interface NoticeInputs {
-  units: UnitSystem;
-  isOffline: boolean;
-  isFixStale: boolean;
-}
-
-/** The most urgent condition to show under the next maneuver. */
-export function describeNotice(
-  state: NavigatingState,
-  { units, isOffline, isFixStale }: NoticeInputs,
-): GuidanceNotice | null {
-  const { plan, fix, replan } = state;
-  if (isFixStale || (fix !== null && !isAccurate(fix))) {
-    return { icon: 'crosshairs-question', text: t('navigation.notices.weakGps') };
-  }
-  const route = { ...plan.route, warnings: listWarningsAhead(state) };
-  const warning = listPlanWarnings({ ...plan, route }, [], units).at(0);
-  if (warning !== undefined) {
-    return { icon: warning.icon, text: warning.title };
-  }
-  const fuelNotice = findFuelNoticeAhead(state);
-  if (fuelNotice !== null) {
-    const values = { distance: formatDistance(fuelNotice.gapMi, units), name: fuelNotice.stationName };
-    return { icon: 'gas-station-off', text: t('navigation.notices.fuelGap', values) };
-  }
-  if (isOffline) {
-    return { icon: 'cloud-off-outline', text: t('navigation.notices.offline') };
-  }
-  return replan && { icon: 'routes', text: t(`navigation.notices.${replan.failure ? 'savedRoute' : 'rerouting'}`) };
 }
 
 export function estimateTravelToStop(state: NavigationState): TravelEstimate {

@@ -1,5 +1,6 @@
 import { SimulatedDrive } from '../testing/driveSimulation';
 import { buildPlan, type Step } from '../testing/planBuilder';
+import { LOW_CLEARANCE_ROUTE } from '../testing/plans';
 import { formatUtterance } from './promptText';
 
 function listUtterances(distanceBetweenTurnsM: number): string[] {
@@ -34,4 +35,13 @@ test('a route that starts against the direction of travel says to turn around fi
   expect(formatUtterance(drive.listPrompts('depart'), 'imperial')).toBe(
     'Turn around where it’s safe, then drive on Elm.',
   );
+});
+
+test.each([
+  ['imperial', '12 feet 9 inches'],
+  ['metric', '3.90 meters'],
+] as const)('a clearance is rounded down in %s units', (units, expectedText) => {
+  const warning = { ...LOW_CLEARANCE_ROUTE.warnings[0], heightIn: 153.9 };
+
+  expect(formatUtterance([{ kind: 'warning', warning, distanceMi: 1 }], units)).toContain(expectedText);
 });

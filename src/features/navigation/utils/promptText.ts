@@ -1,5 +1,6 @@
 import { t } from '../../../i18n';
 import type { Maneuver, RouteWarning, UnitSystem, Waypoint } from '../../../shared/api/types';
+import { roundDownClearance } from '../../../shared/format/dimensions';
 import { formatNumber, formatShortNumber } from '../../../shared/format/number';
 import { roundManeuverDistance } from '../../../shared/format/travel';
 import { INCHES_PER_FOOT, METERS_PER_INCH } from '../../../shared/format/units';
@@ -18,7 +19,8 @@ function formatSpokenDistance(distanceMi: number, units: UnitSystem): string {
   return t(`navigation.speech.distances.${unit}`, { count, value: formatShortNumber(count) });
 }
 
-function formatSpokenHeight(heightIn: number, units: UnitSystem): string {
+function formatSpokenClearance(clearanceIn: number, units: UnitSystem): string {
+  const heightIn = roundDownClearance(clearanceIn, units);
   if (units === 'metric') {
     const count = heightIn * METERS_PER_INCH;
     return t('navigation.speech.distances.m', { count, value: formatNumber(count, 2) });
@@ -62,7 +64,7 @@ function formatManeuverPrompt(prompt: ManeuverPrompt, units: UnitSystem): string
 }
 
 function formatWarningPrompt(warning: RouteWarning, distanceMi: number, units: UnitSystem): string {
-  const height = warning.kind === 'low_clearance' ? formatSpokenHeight(warning.heightIn, units) : '';
+  const height = warning.kind === 'low_clearance' ? formatSpokenClearance(warning.heightIn, units) : '';
   const hazard = t(`navigation.speech.hazards.${warning.kind}`, { height });
   return distanceMi < MIN_WARNING_DISTANCE_MI
     ? t('navigation.speech.warningHere', { hazard })
@@ -94,7 +96,8 @@ function formatPrompt(prompt: Prompt, units: UnitSystem): string {
     case 'arrival':
       return t('navigation.speech.arrival', { name: prompt.stop.name });
     case 'rejoined':
-      return t('navigation.speech.rejoined');
+    case 'signalLost':
+      return t(`navigation.speech.${prompt.kind}`);
     case 'replanning':
       return t(`navigation.replan.progress.${prompt.reason}`);
     case 'replanFailed':

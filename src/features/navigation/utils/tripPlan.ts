@@ -2,6 +2,7 @@ import type { Rig, Route, Trip, Waypoint } from '../../../shared/api/types';
 import { isRouteStale, restartTrip } from '../../../shared/trip/tripStatus';
 import { countReachedWaypoints } from '../../../shared/trip/waypoints';
 import type { ReplannedRoute } from '../../../store/guidance/savedGuidance';
+import type { RouteProgress } from '../../../store/guidance/savedProgress';
 import { getDeparture } from '../machine/progress';
 import type { GuidancePlan, ReplanReason } from '../machine/types';
 import { isRoadOnRoute } from './avoidedRoads';
@@ -27,9 +28,13 @@ export function markStopReached(trip: Trip, stopId: string, arrivedAt: string): 
   return { ...trip, waypoints };
 }
 
+export function isTripFinished(trip: Trip): boolean {
+  return trip.status === 'completed' || listRemainingStops(trip).length === 0;
+}
+
 /** A trip with nothing left to drive starts again at its origin. */
 export function restartIfFinished(trip: Trip): Trip {
-  return trip.status === 'completed' || listRemainingStops(trip).length === 0 ? restartTrip(trip) : trip;
+  return isTripFinished(trip) ? restartTrip(trip) : trip;
 }
 
 function getStopsKey(stops: Waypoint[]): string {
@@ -52,27 +57,32 @@ export function findReplanReason(
   return getStopsKey(plan.stops.slice(legIndex)) === getStopsKey(listRemainingStops(trip)) ? null : 'tripChanged';
 }
 
-function getNextLegStart(plan: GuidancePlan, plannedRig: Rig | null, trip: Trip): PlanPosition {
-  const legIndex = Math.max(0, plan.stops.length - listRemainingStops(trip).length);
-  return { plan, plannedRig, legIndex, routeMile: getDeparture(plan.route, legIndex).routeMile };
-}
-
 interface StartInputs {
   trip: Trip;
   tripRoute: Route;
   replannedRoute: ReplannedRoute | null;
+  progress: RouteProgress | null;
   rig: Rig | null;
 }
 
 /** Where Go or Resume begins: on the last route planned while driving if that is still valid, or on the trip's own. */
-export function selectStartPosition({ trip: savedTrip, tripRoute, replannedRoute, rig }: StartInputs): PlanPosition {
-  const trip = restartIfFinished(savedTrip);
-  if (trip.status === 'active' && replannedRoute?.tripId === trip.id && replannedRoute.tripRouteId === trip.routeId) {
-    const { route, stops } = replannedRoute;
-    const position = getNextLegStart({ route, stops }, replannedRoute.rig, trip);
+export function selectStartPosition(inputs: StartInputs): PlanPosition {
+  const { tripRoute, replannedRoute, progress, rig } = inputs;
+  const trip = restartIfFinished(inputs.trip);
+  const isActive = trip.status === 'active';
+
+  const getPosition = ({ route, stops }: GuidancePlan, plannedRig: Rig | null): PlanPosition => {
+    const legIndex = Math.max(0, stops.length - listRemainingStops(trip).length);
+    const isLegStarted = isActive && progress?.routeId === route.routeId && progress.stopId === stops[legIndex].id;
+    const { routeMile } = isLegStarted ? progress : getDeparture(route, legIndex);
+    return { plan: { route, stops }, plannedRig, legIndex, routeMile };
+  };
+
+  if (isActive && replannedRoute?.tripId === trip.id && replannedRoute.tripRouteId === trip.routeId) {
+    const position = getPosition(replannedRoute, replannedRoute.rig);
     if (findReplanReason(position, trip, rig) === null) {
       return position;
     }
   }
-  return getNextLegStart({ route: tripRoute, stops: trip.waypoints.slice(1) }, trip.plannedRig, trip);
+  return getPosition({ route: tripRoute, stops: trip.waypoints.slice(1) }, trip.plannedRig);
 }
