@@ -1,5 +1,6 @@
 import { notifyManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import '@testing-library/react-native/dont-cleanup-after-each';
+import { act, cleanup, configure } from '@testing-library/react-native';
 import '../i18n';
 import { queryClient } from '../shared/api/queryClient';
 import { FakeWebSocket } from './fakeWebSocket';
@@ -9,6 +10,9 @@ jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').
 Object.assign(globalThis, { WebSocket: FakeWebSocket });
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// The library's own cleanup yields to the event loop first, where a list's timer updates state outside `act`.
+afterEach(cleanup);
 
 notifyManager.setNotifyFunction((notify) => act(notify));
 
