@@ -8,7 +8,8 @@ use super::Record;
 use crate::events::{ServerEvent, publish_event};
 use crate::http::{ApiError, ApiResult};
 
-/// A change to the JSON of a record needs a default for each new field, or a migration.
+/// A new field must default to null. Any other change to the JSON needs a migration that increments
+/// each `revision`, since phones take other content at a known revision for a conflict.
 const FORMAT_VERSION: i16 = 1;
 
 #[derive(Clone, Copy)]
