@@ -57,12 +57,15 @@ test('the watch reports every second, at any distance', () => {
   });
 });
 
-test('repeated and out-of-order fixes are dropped', () => {
+test.each([
+  ['repeated and out-of-order fixes are dropped', [1000, 1000, 3000, 2000], [1000, 3000]],
+  ['fixes continue after the clock is set back', [3_600_000, 1000, 2000], [3_600_000, 1000, 2000]],
+])('%s', (_, publishedTimestamps, expectedTimestamps) => {
   const timestamps = [];
   const unsubscribe = watchPosition((fix) => timestamps.push(fix.timestampMs));
 
-  [1000, 1000, 3000, 2000].forEach((timestamp) => publishPosition(buildPosition({ timestamp })));
+  publishedTimestamps.forEach((timestamp) => publishPosition(buildPosition({ timestamp })));
   unsubscribe();
 
-  expect(timestamps).toEqual([1000, 3000]);
+  expect(timestamps).toEqual(expectedTimestamps);
 });

@@ -8,6 +8,8 @@ const POSITION_TIMEOUT_MS = 15_000;
 const MAX_POSITION_AGE_MS = 10_000;
 /** Below this speed the course is noise, and Android reports a missing course as 0. */
 const MIN_COURSE_SPEED_MPS = 0.5;
+/** A fix that is older than the latest by more than this means that the phone's clock was set back. */
+const MAX_FIX_DELAY_MS = 30_000;
 
 let latestTimestampMs = 0;
 
@@ -48,7 +50,8 @@ export const watchPosition = positionWatch.subscribe;
 
 /** Passes `position` to the listeners unless it is outdated: the watch and the background task report the same fixes. */
 export function publishPosition(position: GeoPosition | LocationObject): void {
-  if (position.timestamp > latestTimestampMs) {
+  const delayMs = latestTimestampMs - position.timestamp;
+  if (delayMs < 0 || delayMs > MAX_FIX_DELAY_MS) {
     latestTimestampMs = position.timestamp;
     positionWatch.emit(convertPosition(position));
   }
