@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { Marker, Polyline, type LatLng } from 'react-native-maps';
 import type { Coordinate } from '../../shared/api/types';
 import type { MapLine, MapMarker } from '../../shared/services/map';
+import { getDashLength } from './dashLength';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const MARKER_TRACKING_MS = 500;
@@ -13,19 +14,22 @@ export function toLatLng({ lat, lon }: Coordinate): LatLng {
 interface GoogleLineProps {
   line: MapLine;
   zIndex: number;
-  /** The length of a dash and of a gap, in the platform's unit. */
-  dashLength: number;
+  zoom: number;
 }
 
-export function GoogleLine({ line, zIndex, dashLength }: GoogleLineProps): ReactElement {
+export function GoogleLine({ line, zIndex, zoom }: GoogleLineProps): ReactElement {
   const coordinates = useMemo(() => line.coordinates.map(toLatLng), [line.coordinates]);
+  const dashLength = useMemo(
+    () => line.isDashed && getDashLength(line.coordinates, zoom),
+    [line.isDashed, line.coordinates, zoom],
+  );
   return (
     <Polyline
       coordinates={coordinates}
       strokeColor={line.color}
       strokeWidth={line.width}
       lineCap={line.isDashed ? 'butt' : 'round'}
-      lineDashPattern={line.isDashed ? [dashLength, dashLength] : undefined}
+      lineDashPattern={dashLength ? [dashLength, dashLength] : undefined}
       zIndex={zIndex}
     />
   );

@@ -45,7 +45,7 @@ function getNativeProps() {
 
 async function reportMapReady() {
   act(() => getNativeProps().onMapReady());
-  await act(() => jest.runOnlyPendingTimersAsync());
+  await act(async () => jest.runOnlyPendingTimers());
 }
 
 test('the initial bounds fit inside the padding', async () => {

@@ -1,15 +1,12 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
-import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import MapView, { PROVIDER_GOOGLE, type Camera } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
-import { measureDistanceM } from '../../shared/geometry/distance';
-import { fitCamera, getCameraBounds, type NorthUpCamera, type ViewSize } from '../../shared/geometry/mercator';
+import { fitCamera, getCameraBounds, type ViewSize } from '../../shared/geometry/mercator';
 import { MAP_ANIMATION_MS, subtractPadding, type MapCamera, type MapViewProps } from '../../shared/services/map';
 import { palettes } from '../../shared/theme';
 import { GoogleLine, GoogleMarker, toLatLng } from './GoogleMapOverlays';
 import { MAP_STYLES } from './mapStyles';
-
-const DASH_LENGTH_POINTS = 8;
 
 function toGoogleCamera({ center, zoom, headingDeg }: MapCamera): Partial<Camera> {
   return {
@@ -19,21 +16,12 @@ function toGoogleCamera({ center, zoom, headingDeg }: MapCamera): Partial<Camera
   };
 }
 
-/** Google Maps measures dashes in pixels on Android, and in meters on iOS. */
-function getDashLength(camera: NorthUpCamera): number {
-  if (Platform.OS === 'android') {
-    return PixelRatio.getPixelSizeForLayoutSize(DASH_LENGTH_POINTS);
-  }
-  const { west, east } = getCameraBounds(camera, { width: DASH_LENGTH_POINTS, height: 0 });
-  return measureDistanceM({ lat: camera.center.lat, lon: west }, { lat: camera.center.lat, lon: east });
-}
-
 export function GoogleMapView(props: MapViewProps): ReactElement {
   const { ref, theme, initialBounds, padding, lines, markers, isInteractive, onViewportChange, onPanStart } = props;
   const mapRef = useRef<MapView>(null);
   const [size, setSize] = useState<ViewSize | null>(null);
   const [isReady, setIsReady] = useState(false);
-  const [dashLength, setDashLength] = useState<number | null>(null);
+  const [zoomLevel, setZoomLevel] = useState<number | null>(null);
   /** The last camera request made before the native map could accept it. */
   const pendingRequest = useRef<((visibleSize: ViewSize) => MapCamera) | null>(null);
   const isMotionReduced = useReducedMotion();
@@ -65,7 +53,7 @@ export function GoogleMapView(props: MapViewProps): ReactElement {
       center: { lat: googleCamera.center.latitude, lon: googleCamera.center.longitude },
       zoom: googleCamera.zoom,
     };
-    setDashLength(getDashLength(camera));
+    setZoomLevel(Math.round(camera.zoom));
     onViewportChange?.({ ...camera, bounds: getCameraBounds(camera, visibleSize), isUserGesture });
   };
 
@@ -107,12 +95,7 @@ export function GoogleMapView(props: MapViewProps): ReactElement {
           onRegionChangeComplete={(_region, details) => void reportViewport(details.isGesture === true)}
         >
           {lines.map((line, lineIndex) => (
-            <GoogleLine
-              key={line.id}
-              line={line}
-              zIndex={lineIndex}
-              dashLength={dashLength ?? getDashLength(initialCamera)}
-            />
+            <GoogleLine key={line.id} line={line} zIndex={lineIndex} zoom={zoomLevel ?? initialCamera.zoom} />
           ))}
           {markers.map((marker) => (
             <GoogleMarker key={`${marker.id}:${theme}`} marker={marker} />
