@@ -24,7 +24,7 @@ function recordRouteRequests(page: Page) {
 async function addSuggestions(page: Page) {
   const addButton = page.getByRole('button', { name: /^Add \d+ stops?$/ });
   await expect(addButton).toBeEnabled();
-  const suggestionCount = await page.getByRole('checkbox').count();
+  const suggestionCount = await page.getByRole('dialog').getByRole('checkbox').count();
   await addButton.click();
   await expect(addButton).toBeHidden();
   return suggestionCount;

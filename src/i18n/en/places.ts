@@ -29,7 +29,6 @@ export const places = {
   missingFuel: { diesel: 'No diesel', gas: 'No gasoline' },
   free: 'Free',
   askFirst: 'Ask first',
-  away: 'away',
   cluster: '{{count}} places',
   exit: 'Exit {{exitNumber}}',
   credit: 'Place data © OpenStreetMap contributors',
@@ -45,8 +44,8 @@ export const places = {
   fit: {
     fits: 'Fits your rig',
     unknown: 'Size limits not listed',
-    unknownWithHookups: 'Hookups and size limits not listed',
-    unknownMessage: 'Call ahead to confirm.',
+    callAhead: 'Call ahead to confirm.',
+    checkSigns: 'Check the signs and the way out before you pull in.',
     lengthUnknown: 'Length limit not listed',
     blocked: 'Doesn’t fit your rig',
     comparisons: {

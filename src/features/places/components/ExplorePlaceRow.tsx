@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ExplorePlace, Rig } from '../../../shared/api/types';
 import { AppText } from '../../../shared/components/AppText';
-import { Icon, type IconName } from '../../../shared/components/Icon';
 import { formatDistance } from '../../../shared/format/travel';
-import { spacing, type ColorToken } from '../../../shared/theme';
+import { spacing, type ColorToken, type TextVariant } from '../../../shared/theme';
 import { FACT_SEPARATOR } from '../utils/joinFacts';
 import { listOvernightBadges } from '../utils/placeBadges';
 import { describePlaceFit, type PlaceFit } from '../utils/placeFit';
@@ -14,10 +13,10 @@ import { WeatherBadgeList } from './PlaceBadges';
 import { PlaceRow } from './PlaceRow';
 import { PlaceTile } from './PlaceTile';
 
-const FIT_STYLES: Record<PlaceFit['status'], { icon: IconName; color: ColorToken }> = {
-  fits: { icon: 'check-circle', color: 'success' },
-  unknown: { icon: 'help-circle-outline', color: 'textSecondary' },
-  blocked: { icon: 'cancel', color: 'errorText' },
+const FIT_TEXT_PROPS: Record<PlaceFit['status'], { variant: TextVariant; color: ColorToken }> = {
+  fits: { variant: 'bodyStrong', color: 'success' },
+  unknown: { variant: 'body', color: 'textSecondary' },
+  blocked: { variant: 'bodyStrong', color: 'errorText' },
 };
 
 interface ExplorePlaceRowProps {
@@ -35,31 +34,20 @@ export const ExplorePlaceRow = memo(function ExplorePlaceRow({
 }: ExplorePlaceRowProps): ReactElement {
   const { t } = useTranslation();
   const fit = describePlaceFit(place, place, rig);
-  const { icon, color } = FIT_STYLES[fit.status];
-  const isNothingListed = place.hookups === 'unknown' && fit.title === t('places.fit.unknown');
   return (
     <PlaceRow
       name={place.name}
-      leading={<PlaceTile place={place} category="overnight" />}
+      tile={<PlaceTile place={place} category="overnight" />}
+      tileCaption={formatDistance(place.distanceMi, rig.units)}
       isSelected={isSelected}
       onPress={() => onPress(place)}
     >
       <AppText>
         {t(`places.types.${getPlaceType(place)}`)}
         {FACT_SEPARATOR}
-        <AppText variant="bodyStrong">{formatDistance(place.distanceMi, rig.units)}</AppText> {t('places.away')}
+        <AppText {...FIT_TEXT_PROPS[fit.status]}>{fit.title}</AppText>
       </AppText>
-      <AppText color="textSecondary">
-        {t(isNothingListed ? 'places.fit.unknownWithHookups' : `places.hookups.${place.hookups}`)}
-      </AppText>
-      {!isNothingListed && (
-        <View style={styles.fit}>
-          <Icon name={icon} size={16} color={color} />
-          <AppText color={color} style={styles.fitTitle}>
-            {fit.title}
-          </AppText>
-        </View>
-      )}
+      {place.hookups !== 'unknown' && <AppText color="textSecondary">{t(`places.hookups.${place.hookups}`)}</AppText>}
       <View style={styles.badges}>
         <WeatherBadgeList placeId={place.id} badges={listOvernightBadges(place)} />
       </View>
@@ -67,8 +55,4 @@ export const ExplorePlaceRow = memo(function ExplorePlaceRow({
   );
 });
 
-const styles = StyleSheet.create({
-  fit: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  badges: { marginTop: spacing.xs },
-  fitTitle: { flexShrink: 1 },
-});
+const styles = StyleSheet.create({ badges: { marginVertical: spacing.xs } });

@@ -6,8 +6,8 @@ import { colors, spacing } from '../../../shared/theme';
 
 interface PlaceRowProps {
   name: string;
-  /** The tile and its captions. */
-  leading: ReactNode;
+  tile: ReactElement;
+  tileCaption: string;
   isSelected?: boolean;
   onPress: () => void;
   /** The lines under the name. */
@@ -15,7 +15,7 @@ interface PlaceRowProps {
 }
 
 /** The layout of a place in a list. Screen readers announce its text, name first. */
-export function PlaceRow({ name, leading, isSelected, onPress, children }: PlaceRowProps): ReactElement {
+export function PlaceRow({ name, tile, tileCaption, isSelected, onPress, children }: PlaceRowProps): ReactElement {
   return (
     <AppPressable aria-selected={isSelected} onPress={onPress} style={[styles.row, isSelected && styles.selected]}>
       <View style={styles.content}>
@@ -24,7 +24,12 @@ export function PlaceRow({ name, leading, isSelected, onPress, children }: Place
         </AppText>
         {children}
       </View>
-      <View style={styles.leading}>{leading}</View>
+      <View style={styles.leading}>
+        {tile}
+        <AppText variant="label" color="textSecondary" align="center">
+          {tileCaption}
+        </AppText>
+      </View>
     </AppPressable>
   );
 }

@@ -64,6 +64,13 @@ describe('the fit check', () => {
     expect(await screen.findByText('Size limits not listed')).toBeOnTheScreen();
   });
 
+  test('blocks a rig that is a fraction of an inch too tall, and shows two different heights', async () => {
+    await renderFromRoute({ stop: buildStop({ place: buildPlace({ maxHeightIn: 149.6 }) }) });
+
+    expect(await screen.findByText('Doesn’t fit your rig')).toBeOnTheScreen();
+    expect(screen.getByText('Clearance is 12 ft 5 in. Your rig is 12 ft 6 in.')).toBeOnTheScreen();
+  });
+
   test('names a restriction on the access road', async () => {
     const restriction = { kind: 'height', value: 126, roadName: 'Mill Road', ...FLAGSTAFF } as const;
     await renderFromRoute({ stop: buildStop({ fits: false, block: { cause: 'access_restriction', restriction } }) });

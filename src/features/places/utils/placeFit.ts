@@ -2,13 +2,21 @@ import { t } from '../../../i18n';
 import type { PlaceSummary, RestrictionKind, Rig, StopBlock } from '../../../shared/api/types';
 import {
   describeRestriction,
+  formatClearance,
   formatInches,
   formatLength,
-  formatRestrictionValue,
   formatWeight,
 } from '../../../shared/format/dimensions';
+import { isCampsite } from './placeType';
 
-const VALUE_FORMATTERS = { length: formatLength, height: formatInches, width: formatInches, weight: formatWeight };
+const LIMIT_FORMATTERS = {
+  length: formatLength,
+  height: formatClearance,
+  width: formatClearance,
+  weight: formatWeight,
+};
+/** In feet, inches and pounds. They absorb unit conversion error, and equal the server's. */
+const TOLERANCES = { length: 0.005, height: 0.005, width: 0.005, weight: 0.5 };
 
 export interface PlaceFit {
   status: 'fits' | 'unknown' | 'blocked';
@@ -23,19 +31,18 @@ interface ServerFitCheck {
 }
 
 interface ListedRestriction {
-  kind: keyof typeof VALUE_FORMATTERS;
+  kind: keyof typeof LIMIT_FORMATTERS;
   value: number;
   rigValue: number;
 }
 
-function formatRigValue(kind: RestrictionKind, rig: Rig): string | null {
-  const valuesByKind: Partial<Record<RestrictionKind, number>> = {
-    height: rig.heightIn,
-    width: rig.widthIn,
-    length: rig.lengthFt,
-    weight: rig.weightLb,
+function formatRigValues(rig: Rig): Record<ListedRestriction['kind'], string> {
+  return {
+    height: formatInches(rig.heightIn, rig.units),
+    width: formatInches(rig.widthIn, rig.units),
+    length: formatLength(rig.lengthFt, rig.units),
+    weight: formatWeight(rig.weightLb, rig.units),
   };
-  return formatRestrictionValue({ kind, value: valuesByKind[kind] ?? null }, rig.units);
 }
 
 /** "35 ft limit, your rig is 40 ft". */
@@ -48,8 +55,10 @@ function describeBlock({ cause, restriction }: StopBlock, rig: Rig): string {
     isOwnRestriction && restriction.kind === 'length' && restriction.value !== null
       ? t('places.fit.lengthLimit', { limit: formatLength(restriction.value, rig.units) })
       : describeRestriction(restriction, rig.units);
-  const rigValue = formatRigValue(restriction.kind, rig);
-  const reason = rigValue === null ? description : t('places.fit.withRigValue', { restriction: description, rigValue });
+  const rigValues: Partial<Record<RestrictionKind, string>> = formatRigValues(rig);
+  const rigValue = rigValues[restriction.kind];
+  const reason =
+    rigValue === undefined ? description : t('places.fit.withRigValue', { restriction: description, rigValue });
   return isOwnRestriction ? reason : t('places.fit.onAccessRoad', { reason });
 }
 
@@ -62,20 +71,16 @@ function listRestrictions(place: PlaceSummary, rig: Rig): ListedRestriction[] {
   ].filter((restriction): restriction is ListedRestriction => typeof restriction.value === 'number');
 }
 
-/** For a rig that has changed since the server's check. Values that read the same differ only by unit conversion. */
+/** For a rig that has changed since the server's check. */
 export function listExceededRestrictions(place: PlaceSummary, rig: Rig): ListedRestriction[] {
-  return listRestrictions(place, rig).filter(
-    (restriction) =>
-      restriction.value < restriction.rigValue &&
-      formatRestrictionValue(restriction, rig.units) !== formatRigValue(restriction.kind, rig),
-  );
+  return listRestrictions(place, rig).filter(({ kind, value, rigValue }) => rigValue > value + TOLERANCES[kind]);
 }
 
 function describeComparisons(restrictions: ListedRestriction[], rig: Rig): string[] {
   return restrictions.map(({ kind, value, rigValue }) =>
     t(`places.fit.comparisons.${kind}`, {
-      limit: VALUE_FORMATTERS[kind](value, rig.units),
-      rigValue: VALUE_FORMATTERS[kind](rigValue, rig.units),
+      limit: LIMIT_FORMATTERS[kind](value, rig.units),
+      rigValue: formatRigValues(rig)[kind],
     }),
   );
 }
@@ -96,6 +101,6 @@ export function describePlaceFit(place: PlaceSummary, { block, blockReason }: Se
   return {
     status: 'unknown',
     title: t(restrictions.length === 0 ? 'places.fit.unknown' : 'places.fit.lengthUnknown'),
-    message: [...comparisons, t('places.fit.unknownMessage')].join(' '),
+    message: [...comparisons, t(isCampsite(place) ? 'places.fit.callAhead' : 'places.fit.checkSigns')].join(' '),
   };
 }

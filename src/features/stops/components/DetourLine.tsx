@@ -4,7 +4,7 @@ import type { Detour, StopCategory, UnitSystem } from '../../../shared/api/types
 import { AppText } from '../../../shared/components/AppText';
 import { Icon } from '../../../shared/components/Icon';
 import { typography } from '../../../shared/theme';
-import { useFontScale } from '../../places/hooks/useFontScale';
+import { useFontScale, useIsLargeText } from '../../places/hooks/useFontScale';
 import { formatDetour, formatExit, isLongDetour, isMeasured } from '../../places/utils/detourSummary';
 import { FACT_SEPARATOR } from '../../places/utils/joinFacts';
 import { isCampsite } from '../../places/utils/placeType';
@@ -55,11 +55,14 @@ function describeDetour({ stop, category, detour, units }: DetourLineProps): Det
 /** The hookups of a campsite or the exit of any other stop, then the detour. */
 export function DetourLine(props: DetourLineProps): ReactElement {
   const minHeight = typography.body.lineHeight * useFontScale() * props.reservedLineCount;
+  const isLargeText = useIsLargeText();
+  // With large text the detour alone can need two lines, so it wraps wherever it must.
+  const separator = props.reservedLineCount > 1 && !isLargeText ? '\n' : FACT_SEPARATOR;
   const { prefix, text, isWarning } = describeDetour(props);
   return (
     <AppText color="textSecondary" style={{ minHeight }}>
       {prefix}
-      {prefix && text && FACT_SEPARATOR}
+      {prefix && text && separator}
       {isWarning ? (
         <AppText variant="labelStrong" color="warning">
           <Icon name="alert" size={14} color="warning" /> {text}

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -40,8 +39,6 @@ export function PlannerSheet({ plannedTrip, tab, onClose }: PlannerSheetProps): 
   const { trip, route, rig } = plannedTrip;
   const { category, waypoints } = tab;
   const isOffline = useIsOffline();
-  // A modal would cover Place Detail. Hiding it instead of closing it keeps the driver's choices.
-  const isFocused = useIsFocused();
   const openStop = useOpenStop(trip.id, category);
   const minHeight = useWindowDimensions().height * MIN_PLAN_HEIGHT_RATIO;
   const [maximum, setMaximum] = useState(trip.dailyDrivingMaximum ?? getDefaultMaximum('hours', rig.units));
@@ -101,12 +98,7 @@ export function PlannerSheet({ plannedTrip, tab, onClose }: PlannerSheetProps): 
   );
 
   return (
-    <ModalSheet
-      isVisible={isFocused}
-      title={t(`stops.planner.title.${category}`)}
-      footer={footer}
-      onClose={saveAndClose}
-    >
+    <ModalSheet isVisible title={t(`stops.planner.title.${category}`)} footer={footer} onClose={saveAndClose}>
       {category === 'overnight' ? (
         <DailyMaximumStepper maximum={maximum} units={rig.units} onChange={setMaximum} />
       ) : (

@@ -59,17 +59,9 @@ export function StopRowLayout({
     <DetourLine stop={stop} category={category} detour={detour} units={rig.units} reservedLineCount={lineCount} />
   );
   const badgeList = isFuel ? <BadgeList badges={badges} /> : <WeatherBadgeList placeId={place.id} badges={badges} />;
-  const leading = (
-    <>
-      {tile}
-      <AppText variant="label" color="textSecondary" align="center">
-        {formatRouteMile(stop.routeMile, rig.units)}
-      </AppText>
-    </>
-  );
   return (
     <View>
-      <PlaceRow name={place.name} leading={leading} {...rowProps}>
+      <PlaceRow name={place.name} tile={tile} tileCaption={formatRouteMile(stop.routeMile, rig.units)} {...rowProps}>
         <AppText>
           {!isFuel && `${t(`places.types.${getPlaceType(place)}`)}${FACT_SEPARATOR}`}
           <AppText variant="bodyStrong">{formatDistance(stop.offRouteMi, rig.units, 1)}</AppText> {t('stops.offRoute')}

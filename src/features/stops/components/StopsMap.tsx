@@ -18,7 +18,6 @@ import type { StopTab } from '../hooks/useStopTab';
 
 /** The map follows the selection once a scroll has rested on it for this long. */
 const PAN_DEBOUNCE_MS = 150;
-/** Smaller than a cluster, so that one under it stays visible. */
 const ADDED_PIN_SIZE = 20;
 const ADDED_PIN_Z_INDEX = 3;
 
@@ -34,7 +33,11 @@ function buildWaypointMarkers({ waypoints, stops, revealStop }: StopTab): MapMar
     if (stop === undefined || isEndpoint(waypoint)) {
       return marker;
     }
-    const content = <MapPin color="success" icon="check-bold" size={ADDED_PIN_SIZE} />;
+    const content = (
+      <View collapsable={false} style={styles.addedPin}>
+        <MapPin color="success" icon="check-bold" size={ADDED_PIN_SIZE} />
+      </View>
+    );
     return { ...marker, id: `${marker.id}:added`, content, zIndex: ADDED_PIN_Z_INDEX, onPress: () => revealStop(stop) };
   });
 }
@@ -106,4 +109,8 @@ export function StopsMap({ route, tab, padding, onPinPress }: StopsMapProps): Re
   );
 }
 
-const styles = StyleSheet.create({ showRoute: { position: 'absolute', right: spacing.md, marginTop: spacing.sm } });
+const styles = StyleSheet.create({
+  // Moves the check mark above the stop's own pin or cluster.
+  addedPin: { paddingBottom: 2 * ADDED_PIN_SIZE },
+  showRoute: { position: 'absolute', right: spacing.md, marginTop: spacing.sm },
+});

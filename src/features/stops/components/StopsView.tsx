@@ -4,6 +4,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { useIsOffline } from '../../../shared/api/connection';
 import type { StopCategory } from '../../../shared/api/types';
 import { OfflineStrip } from '../../../shared/components/OfflineStrip';
+import { MapSheet } from '../../../shared/map/MapSheet';
 import { useMapToolbarBottom } from '../../../shared/map/MapToolbar';
 import { sizes, spacing } from '../../../shared/theme';
 import { ConnectionHint } from '../../places/components/ConnectionHint';
@@ -12,11 +13,10 @@ import type { PlannedTrip } from '../hooks/useRouteStops';
 import { useStopTab, type StopTab } from '../hooks/useStopTab';
 import { findDayEnds } from '../utils/dayEnds';
 import { CategoryTabs } from './CategoryTabs';
-import { RouteRail } from './RouteRail';
+import { DRAG_ACTIVATION_RANGE, RouteRail } from './RouteRail';
 import { StopListView } from './StopListView';
 import { FuelGapNotice, ListStatusNotice, NoticeFrame, StaleRouteNotice } from './StopNotices';
 import { StopsMap } from './StopsMap';
-import { StopsSheet } from './StopsSheet';
 import { StopsToolbar } from './StopsToolbar';
 
 const COLLAPSED_SHEET_HEIGHT = 180;
@@ -45,10 +45,10 @@ export function StopsView({ plannedTrip, initialCategory, initialMile }: StopsVi
   const activeTab = (chosenCategory ?? initialCategory) === 'fuel' ? fuelTab : overnightTab;
   // Once the driver has switched tabs both lists stay mounted, so that each keeps its scroll position.
   const mountedTabs = chosenCategory === null ? [activeTab] : tabs;
-  const { waypoints } = overnightTab;
+  const { waypoints, allStops: overnightStops } = overnightTab;
   const dayEnds = useMemo(
-    () => findDayEnds(route, waypoints, trip.dailyDrivingMaximum),
-    [route, waypoints, trip.dailyDrivingMaximum],
+    () => findDayEnds(route, waypoints, overnightStops, trip.dailyDrivingMaximum),
+    [route, waypoints, overnightStops, trip.dailyDrivingMaximum],
   );
 
   const { height } = useSafeAreaFrame();
@@ -97,15 +97,16 @@ export function StopsView({ plannedTrip, initialCategory, initialMile }: StopsVi
         isNarrow={toolbarSize.width / fontScale < MIN_TOOLBAR_WIDTH_FOR_FILTER_LABEL}
         onLayout={({ nativeEvent }) => setToolbarSize(nativeEvent.layout)}
       />
-      <StopsSheet
+      <MapSheet
+        activeOffsetY={DRAG_ACTIVATION_RANGE}
         snapPoints={snapPoints}
         index={snapIndex}
-        onChange={(index) => index >= 0 && setSnapIndex(index)}
+        onChange={setSnapIndex}
         header={
-          <>
+          <View style={styles.header}>
             <CategoryTabs tabs={tabs} activeCategory={activeTab.category} onChange={setChosenCategory} />
             <RouteRail tab={activeTab} dayEnds={dayEnds} units={rig.units} />
-          </>
+          </View>
         }
       >
         <OfflineStrip />
@@ -127,12 +128,14 @@ export function StopsView({ plannedTrip, initialCategory, initialMile }: StopsVi
             </View>
           ))}
         </View>
-      </StopsSheet>
+      </MapSheet>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
+  // The negative margin cancels the handle's padding.
+  header: { padding: spacing.sm, paddingBottom: 0, marginBottom: -spacing.sm },
   hidden: { opacity: 0, pointerEvents: 'none', transform: [{ translateX: '-100%' }] },
 });

@@ -1,13 +1,11 @@
 import type { DailyDrivingMaximum, Route, Stop } from '../../../shared/api/types';
 import { getPlaceType, hasHookups, type PlaceType } from '../../places/utils/placeType';
-import { OVERNIGHT_TOLERANCE_RATIO } from '../utils/dayEnds';
+import { GAP_TOLERANCE_RATIO, OVERNIGHT_TOLERANCE_RATIO } from '../utils/dayEnds';
 import { buildDayScale } from '../utils/routeScale';
 import { planStops, type DetourChecks, type PlanInput, type PlanInterval } from './planStops';
 
 /** A day runs over the maximum rather than being split into one shorter than this share of it. */
 const MIN_DAY_RATIO = 0.2;
-/** Where a day must run over, no extra night is suggested just to shorten it by this share of a day. */
-const GAP_TOLERANCE_RATIO = 0.25;
 
 /** The server's name for a campground that has none. A driver cannot look it up or book it. */
 const FALLBACK_NAME = 'Unnamed campground';

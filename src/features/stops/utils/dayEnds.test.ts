@@ -1,12 +1,13 @@
 import type { DailyDrivingMaximum } from '../../../shared/api/types';
-import { buildLocatedWaypoint, buildStraightRoute } from '../testing/stopBuilders';
+import { buildLocatedWaypoint, buildPark, buildStraightRoute } from '../testing/stopBuilders';
 import { findDayEnds } from './dayEnds';
 
 const MAXIMUM: DailyDrivingMaximum = { unit: 'miles', value: 200 };
 
-function listDayEndMiles(maximum: DailyDrivingMaximum | null, overnightMiles: number[] = []) {
+function listDayEndMiles(maximum: DailyDrivingMaximum | null, overnightMiles: number[] = [], parkMiles = [100]) {
   const waypoints = overnightMiles.map((mile) => buildLocatedWaypoint('overnight', mile));
-  return findDayEnds(buildStraightRoute(500), waypoints, maximum).map(({ routeMile }) => Math.round(routeMile));
+  const parks = parkMiles.map((mile) => buildPark(mile));
+  return findDayEnds(buildStraightRoute(500), waypoints, parks, maximum).map(({ routeMile }) => Math.round(routeMile));
 }
 
 test('a day ends at each multiple of a maximum in miles', () => {
@@ -27,6 +28,10 @@ test('an overnight waypoint just past the maximum ends that day', () => {
 
 test('an overnight waypoint far past the maximum ends the next day', () => {
   expect(listDayEndMiles(MAXIMUM, [350])).toEqual([200, 350]);
+});
+
+test('an overlong day with no stop to split it stays one day, as in the planner', () => {
+  expect(listDayEndMiles(MAXIMUM, [350], [20, 340])).toEqual([350]);
 });
 
 test('without a maximum only overnight waypoints end a day', () => {

@@ -1,5 +1,6 @@
 import type { DailyDrivingMaximum, Route } from '../../../shared/api/types';
 import { MINUTES_PER_HOUR } from '../../../shared/format/units';
+import { findIntervalIndex } from '../../../shared/geometry/findIntervalIndex';
 
 /** Converts between route miles and positions in another unit, counted from the origin. */
 export interface RouteScale {
@@ -16,12 +17,12 @@ export const MILE_SCALE: RouteScale = {
 
 /** Piecewise linear interpolation over ascending `inputs`, clamped at both ends. */
 function interpolateValue(inputs: number[], outputs: number[], input: number): number {
-  const endIndex = inputs.findIndex((value) => value > input);
-  if (endIndex <= 0) {
-    return outputs[endIndex === 0 ? 0 : outputs.length - 1];
+  if (input >= inputs[inputs.length - 1]) {
+    return outputs[outputs.length - 1];
   }
-  const fraction = (input - inputs[endIndex - 1]) / (inputs[endIndex] - inputs[endIndex - 1]);
-  return outputs[endIndex - 1] + fraction * (outputs[endIndex] - outputs[endIndex - 1]);
+  const index = findIntervalIndex(inputs, input);
+  const fraction = Math.max(0, (input - inputs[index]) / (inputs[index + 1] - inputs[index]));
+  return outputs[index] + fraction * (outputs[index + 1] - outputs[index]);
 }
 
 /** Positions are hours of driving, at a constant speed within each maneuver. */
