@@ -1,4 +1,4 @@
-import { act, cleanup, render, userEvent } from '@testing-library/react-native';
+import { act, cleanupAsync, render, userEvent } from '@testing-library/react-native';
 import { AppProviders } from '../app/AppProviders';
 import { RootNavigator } from '../app/RootNavigator';
 import { startApp } from '../app/startApp';
@@ -40,14 +40,14 @@ export interface RenderedApp {
 
 let stopApp: (() => void) | undefined;
 
-function quitApp(): void {
-  cleanup();
+async function quitApp(): Promise<void> {
+  await cleanupAsync();
   stopApp?.();
   stopApp = undefined;
 }
 
 afterEach(async () => {
-  quitApp();
+  await quitApp();
   await resetState();
 });
 
@@ -88,7 +88,7 @@ export async function renderApp({
 
 /** Quits the app and launches it again on what it stored. */
 export async function restartApp(options: LaunchOptions = {}): Promise<RenderedApp> {
-  quitApp();
+  await quitApp();
   await resetMemory();
   return launchApp(options);
 }

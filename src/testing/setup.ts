@@ -1,6 +1,6 @@
 import { notifyManager } from '@tanstack/react-query';
 import '@testing-library/react-native/dont-cleanup-after-each';
-import { act, cleanup, configure } from '@testing-library/react-native';
+import { act, cleanupAsync, configure } from '@testing-library/react-native';
 import '../i18n';
 import { queryClient } from '../shared/api/queryClient';
 import { FakeWebSocket } from './fakeWebSocket';
@@ -12,7 +12,7 @@ Object.assign(globalThis, { WebSocket: FakeWebSocket });
 configure({ asyncUtilTimeout: 15_000 });
 
 // The library's own cleanup yields to the event loop first, where a list's timer updates state outside `act`.
-afterEach(cleanup);
+afterEach(cleanupAsync);
 
 notifyManager.setNotifyFunction((notify) => act(notify));
 
