@@ -27,3 +27,13 @@ test('a stop is never separated from the maneuver that reaches it', () => {
     expect(firstKinds).not.toContain('stop');
   }
 });
+
+test('a warning is never separated from its step', () => {
+  const { title, rows } = buildSheet(100);
+  const warningRow = { kind: 'warning' as const, text: 'Water crossing', details: [] };
+  const rowsWithWarnings = rows.flatMap((row) => (row.step ? [row, warningRow, warningRow, warningRow] : row));
+
+  const firstKinds = splitIntoImagePages({ title, rows: rowsWithWarnings }).map(([row]) => row.kind);
+
+  expect(firstKinds).not.toContain('warning');
+});

@@ -17,12 +17,13 @@ function estimateHeight(rows: SheetRow[]): number {
   }, 0);
 }
 
-/** Groups the rows that share a page: a heading with the next row, and a stop with the previous row. */
+/** Groups the rows that share a page: a heading with the next row, and a stop or warning with its step. */
 function groupRows(rows: SheetRow[]): SheetRow[][] {
   const groups: SheetRow[][] = [];
   rows.forEach((row, rowIndex) => {
     const previousKind = rows[rowIndex - 1]?.kind;
-    if (row.kind === 'stop' || previousKind === 'section' || previousKind === 'leg') {
+    const isStepWarning = row.kind === 'warning' && groups.at(-1)?.some(({ step }) => step);
+    if (row.kind === 'stop' || isStepWarning || previousKind === 'section' || previousKind === 'leg') {
       groups[groups.length - 1].push(row);
     } else {
       groups.push([row]);

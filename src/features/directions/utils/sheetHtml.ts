@@ -47,9 +47,9 @@ svg {
 .leg .text { min-width: 0; }
 .maneuver { padding: 4pt 8pt 4pt 5pt; border-top: 0.75pt solid ${paperColors.rule}; }
 .maneuver .text, .credit .text { font-weight: normal; }
+.maneuver ~ .warning { margin: 2pt 0 6pt 33pt; padding: 4pt 7pt; border: 1.5pt solid; break-before: avoid; }
 .stop { padding: 8pt 8pt 8pt 0; border-left: 5pt solid; background: ${paperColors.band}; break-before: avoid; }
 .stop svg:first-child { margin-left: 36pt; }
-.maneuver ~ .warning { margin: 2pt 0 6pt 33pt; padding: 4pt 7pt; border: 1.5pt solid; }
 .stop .text { font-size: 16pt; }
 .credit { padding-top: 16pt; font-size: 11pt; break-before: avoid; }
 `;
