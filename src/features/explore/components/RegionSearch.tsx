@@ -1,11 +1,9 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import type { GeocodeResult } from '../../../shared/api/types';
 import { BackButton } from '../../../shared/components/BackButton';
-import { EmptyState } from '../../../shared/components/EmptyState';
-import { ErrorCard } from '../../../shared/components/ErrorCard';
 import { ListGroup } from '../../../shared/components/ListGroup';
 import { ListRow } from '../../../shared/components/ListRow';
 import { SearchField } from '../../../shared/components/SearchField';
@@ -13,6 +11,7 @@ import { MapToolbar, useMapToolbarBottom } from '../../../shared/map/MapToolbar'
 import { colors, spacing } from '../../../shared/theme';
 import { useGeocodeSearch } from '../../../store/geocoding';
 import type { SearchControls } from '../hooks/useExploreSearch';
+import { RegionResults } from './RegionResults';
 
 interface RegionSearchProps {
   controls: SearchControls;
@@ -27,10 +26,8 @@ export function RegionSearch({ controls, isOpen, onOpenChange }: RegionSearchPro
   const { area } = controls.search;
   const [text, setText] = useState<string | null>(null);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const { results, isActive, isSearching, error, retry } = useGeocodeSearch(text ?? '', {
-    near: area?.center,
-    scope: 'regions',
-  });
+  const geocodeSearch = useGeocodeSearch(text ?? '', { near: area?.center, scope: 'regions' });
+  const { isActive, isSearching } = geocodeSearch;
 
   const closeSearch = (): void => {
     Keyboard.dismiss();
@@ -42,14 +39,6 @@ export function RegionSearch({ controls, isOpen, onOpenChange }: RegionSearchPro
     closeSearch();
   };
   usePreventRemove(isOpen, closeSearch);
-
-  const submittedResult = isSubmitted && !isSearching ? results?.[0] : undefined;
-  const selectSubmittedResult = useEffectEvent(selectRegion);
-  useEffect(() => {
-    if (submittedResult) {
-      selectSubmittedResult(submittedResult);
-    }
-  }, [submittedResult]);
 
   return (
     <>
@@ -72,27 +61,12 @@ export function RegionSearch({ controls, isOpen, onOpenChange }: RegionSearchPro
                 />
               </ListGroup>
             )}
-            {error && <ErrorCard title={t('explore.search.failed')} error={error} onRetry={retry} />}
-            {results?.length === 0 && !isSearching && (
-              <EmptyState
-                icon="map-search-outline"
-                title={t('explore.search.emptyTitle')}
-                message={t('explore.search.emptyMessage', { text: text ?? '' })}
-              />
-            )}
-            {results !== undefined && results.length > 0 && (
-              <ListGroup>
-                {results.map((result, resultIndex) => (
-                  <ListRow
-                    key={resultIndex}
-                    icon={result.kind === 'region' ? 'map-outline' : 'city-variant-outline'}
-                    label={result.name}
-                    description={result.description ?? undefined}
-                    onPress={() => selectRegion(result)}
-                  />
-                ))}
-              </ListGroup>
-            )}
+            <RegionResults
+              text={text ?? ''}
+              geocodeSearch={geocodeSearch}
+              isSubmitted={isSubmitted}
+              onSelect={selectRegion}
+            />
           </ScrollView>
         </KeyboardAvoidingView>
       )}
