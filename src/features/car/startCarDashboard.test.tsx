@@ -1,4 +1,4 @@
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import type { CarAction, CarView } from '../../shared/services/car';
 import { updatePreferences } from '../../store/preferences';
 import { getTrip } from '../../store/trips/tripStore';
@@ -163,7 +163,7 @@ test('guidance continues on the phone after the car disconnects', async () => {
 test.each(['day', 'night'] as const)('with the system setting, the map follows the car’s %s mode', async (theme) => {
   const { app, car } = await connectCar({ stack: [] });
   const { Map } = car.getApp();
-  render(<Map insets={{ top: 0, right: 0, bottom: 0, left: 0 }} />);
+  screen.rerender(<Map insets={{ top: 0, right: 0, bottom: 0, left: 0 }} />);
 
   await act(async () => {
     updatePreferences({ mapThemeSource: 'system' });
