@@ -80,7 +80,7 @@ test('deleting the account on one phone returns the other to Sign in', async ({ 
   await page.getByRole('button', { name: 'Delete everything' }).click();
 
   await expect(page.getByRole('heading', { name: 'Your rig' })).toBeVisible();
-  await expect(secondPage.getByRole('heading', { name: 'You’ve been signed out' })).toBeVisible();
+  await expect(secondPage.getByRole('heading', { name: 'Your sign-in has expired' })).toBeVisible();
 });
 
 test('the deletion page deletes the account of an emailed code', async ({

@@ -35,16 +35,16 @@ test('the next launch asks again', async () => {
 
   await restartApp();
 
-  expect(await screen.findByText('You’ve been signed out')).toBeOnTheScreen();
+  expect(await screen.findByText('Your sign-in has expired')).toBeOnTheScreen();
 });
 
 test('Sign in waits until guidance ends', async () => {
   await renderSignedIn();
   act(() => useGuidedTripStore.setState({ tripId: TRIP.id }));
   await expireSession();
-  expect(screen.queryByText('You’ve been signed out')).toBeNull();
+  expect(screen.queryByText('Your sign-in has expired')).toBeNull();
 
   await act(async () => useGuidedTripStore.setState({ tripId: null }));
 
-  expect(screen.getByText('You’ve been signed out')).toBeOnTheScreen();
+  expect(screen.getByText('Your sign-in has expired')).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 export const account = {
-  sessionExpiredError: 'You’ve been signed out. Sign in again under Account in Settings.',
+  sessionExpiredError: 'Your sign-in has expired. Sign in again under Account in Settings.',
   unsentWarning_one: '{{count}} change hasn’t synced yet and will be lost.',
   unsentWarning_other: '{{count}} changes haven’t synced yet and will be lost.',
   settings: {
@@ -18,7 +18,7 @@ export const account = {
     },
     account: 'Account',
     signedIn: 'Signed in',
-    signedOut: 'Signed out',
+    sessionExpired: 'Sign-in expired',
     signInDescription: 'Get your trips on every phone',
     signInAgainDescription: 'Your trips aren’t syncing',
   },
@@ -39,7 +39,7 @@ export const account = {
     offlineDescription: 'Sync resumes when you have signal.',
     failed: 'We couldn’t sync',
     refused: '“{{title}}” is only on this phone',
-    refusedToast: 'A change couldn’t be synced. Settings shows why.',
+    refusedToast: 'A change didn’t sync. See Settings.',
     routeRecovered: 'We planned “{{title}}” again with the latest map',
   },
   conflict: {
@@ -74,7 +74,7 @@ export const account = {
     againTitle: 'Sign in again',
     headline: 'Your trips, on every phone',
     introduction: 'Back up your rig and trips, and see them on your co-driver’s phone.',
-    expiredHeadline: 'You’ve been signed out',
+    expiredHeadline: 'Your sign-in has expired',
     expiredIntroduction: 'Your rig and trips are still on this phone. Sign in to plan and sync again.',
     email: 'Email',
     emailPlaceholder: 'name@example.com',

@@ -17,7 +17,7 @@ export function AccountGroup(): ReactElement {
       {email !== null && (
         <ListRow
           icon="account-circle-outline"
-          label={t(isSessionExpired ? 'account.settings.signedOut' : 'account.settings.signedIn')}
+          label={t(isSessionExpired ? 'account.settings.sessionExpired' : 'account.settings.signedIn')}
           description={email}
         />
       )}

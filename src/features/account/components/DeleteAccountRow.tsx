@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../shared/components/Banner';
 import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
@@ -9,6 +9,7 @@ import { showToast } from '../../../shared/toast';
 import { useEntitlement } from '../../../store/entitlement/entitlementStore';
 import { deleteAccount } from '../../../store/session/accountActions';
 import { useAccountEmail } from '../../../store/session/sessionStore';
+import { useIsConfirming } from '../hooks/useIsConfirming';
 import { openSubscriptions } from '../utils/openSubscriptions';
 
 /** A guest's rig and trips are on the server too, so a guest can also delete them. */
@@ -16,7 +17,7 @@ export function DeleteAccountRow(): ReactElement {
   const { t } = useTranslation();
   const owner = useAccountEmail() === null ? 'guest' : 'account';
   const hasSubscription = Boolean(useEntitlement()?.plan);
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [isConfirming, setIsConfirming] = useIsConfirming();
   const deletion = useMutation({
     mutationFn: deleteAccount,
     onSuccess: () => showToast({ message: t('account.deletion.done') }),

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { describeError } from '../../../shared/api/ApiError';
 import { BackButton } from '../../../shared/components/BackButton';
 import { Banner } from '../../../shared/components/Banner';
@@ -32,7 +33,8 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
     defaultValues: { email: initialEmail },
   });
   const { field, fieldState } = useController({ control, name: 'email' });
-  const codeRequest = useMutation({ mutationFn: requestSignInCode });
+  // On a small phone the keyboard would cover the error.
+  const codeRequest = useMutation({ mutationFn: requestSignInCode, onError: () => Keyboard.dismiss() });
   const serverMessage = getFieldMessage(codeRequest.error, 'email');
 
   const sendCode = (email: string): void => {

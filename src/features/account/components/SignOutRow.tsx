@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../shared/components/Banner';
 import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
@@ -7,10 +7,11 @@ import { showToast } from '../../../shared/toast';
 import { signOut } from '../../../store/session/accountActions';
 import { requestSync } from '../../../store/sync/startSync';
 import { useSyncStatusStore } from '../../../store/sync/syncStatus';
+import { useIsConfirming } from '../hooks/useIsConfirming';
 
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [isConfirming, setIsConfirming] = useIsConfirming();
   const unsentCount = useSyncStatusStore((status) => status.unsentCount);
   const hasUnsentChanges = unsentCount > 0;
 

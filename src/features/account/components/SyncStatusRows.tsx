@@ -7,6 +7,7 @@ import { Icon } from '../../../shared/components/Icon';
 import { ListRow } from '../../../shared/components/ListRow';
 import { colors } from '../../../shared/theme';
 import { getTripTitle } from '../../../shared/trip/tripTitle';
+import { useRig } from '../../../store/rig/rigStore';
 import { requestSync } from '../../../store/sync/startSync';
 import { useSyncStatusStore } from '../../../store/sync/syncStatus';
 import type { Refusal } from '../../../store/sync/types';
@@ -31,7 +32,8 @@ function RetryRow({ label, description }: { label: string; description: string }
 function RefusalRow({ id, message }: Refusal): ReactElement {
   const { t } = useTranslation();
   const trip = useTrip(id);
-  const title = trip ? getTripTitle(trip) : t('rig.title');
+  const rig = useRig();
+  const title = trip ? getTripTitle(trip) : (rig?.name ?? '');
   return <RetryRow label={t('account.sync.refused', { title })} description={message} />;
 }
 

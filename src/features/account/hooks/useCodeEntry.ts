@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { t } from '../../../i18n';
 import { showToast } from '../../../shared/toast';
 import { getRig } from '../../../store/rig/rigStore';
@@ -39,13 +40,18 @@ export function useCodeEntry(email: string, onSignedIn: () => void): CodeEntry {
     setCode('');
     setFieldMessage(message);
   };
+  const showFailure = (title: string, error: Error): void => {
+    // On a small phone the keyboard would cover the error.
+    Keyboard.dismiss();
+    setFailure({ title, error });
+  };
   const verification = useMutation({
     mutationFn: (submittedCode: string) => completeSignIn(email, submittedCode),
     onMutate: () => setFailure(null),
     onError: (error) => {
       const message = getFieldMessage(error, 'code');
       if (message === undefined) {
-        setFailure({ title: t('account.signIn.verifyFailed'), error });
+        showFailure(t('account.signIn.verifyFailed'), error);
       } else {
         resetField(message);
       }
@@ -55,7 +61,7 @@ export function useCodeEntry(email: string, onSignedIn: () => void): CodeEntry {
     mutationFn: () => requestSignInCode({ email }),
     onMutate: () => setFailure(null),
     onSuccess: () => resetField(),
-    onError: (error) => setFailure({ title: t('account.signIn.sendFailed'), error }),
+    onError: (error) => showFailure(t('account.signIn.sendFailed'), error),
   });
 
   const verifyCode = (submittedCode: string): void => {
