@@ -59,6 +59,7 @@ export const account = {
     acknowledge: 'Got it',
     rigTitle: 'Which rig is right?',
     rigMessage: 'This phone and your account don’t agree. Every route is checked against the rig you pick.',
+    rigUnselectedError: 'Open Pullthru on your phone and pick the right rig first.',
     phoneRig: 'On this phone',
     accountRig: 'In your account',
     height: '{{height}} high',

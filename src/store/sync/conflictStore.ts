@@ -1,3 +1,5 @@
+import { t } from '../../i18n';
+import { UserFacingError } from '../../shared/api/ApiError';
 import type { RigProfile } from '../../shared/api/types';
 import { createPersistedStore } from '../persistedStore';
 import { hasSameContent } from './hasSameContent';
@@ -25,4 +27,11 @@ export function addConflict(conflict: Conflict): void {
 
 export function dismissConflict(conflict: Conflict): void {
   useConflictStore.setState(({ conflicts }) => ({ conflicts: conflicts.filter((other) => other !== conflict) }));
+}
+
+/** Throws `UserFacingError` while the driver has yet to pick between two rigs. A car display does not show that dialog. */
+export function assertRigSelected(): void {
+  if (useConflictStore.getState().conflicts.some(({ kind }) => kind === 'rigReplaced')) {
+    throw new UserFacingError(t('account.conflict.rigUnselectedError'));
+  }
 }

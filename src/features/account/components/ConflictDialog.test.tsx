@@ -103,6 +103,15 @@ test('a rig conflict does not change the rig during guidance', async () => {
   expect(getRig()?.heightIn).toBe(162);
 });
 
+test('a rig conflict has no default choice', async () => {
+  await renderSignedIn();
+
+  await editRigOnBothPhones();
+
+  expect(screen.queryByRole('radio', { checked: true })).toBeNull();
+  expect(screen.getByRole('button', { name: 'Use this rig' })).toBeDisabled();
+});
+
 test.each([
   [/On this phone/, 162],
   [/In your account/, 144],
