@@ -33,7 +33,7 @@ test('a driver saves a rig, plans Denver to Moab, adds a stop and finds it after
   await expect(page.getByRole('button', { name: /, Fuel · Mile \d+$/ })).toBeVisible();
 });
 
-test('the return key moves through every input of the rig form', async ({ page }) => {
+test('the return key moves through every input of the rig form to the disclaimer', async ({ page }) => {
   await page.goto('/');
   await page.getByLabel('Rig name').click();
 
@@ -41,6 +41,8 @@ test('the return key moves through every input of the rig form', async ({ page }
     await expect(page.getByLabel(label)).toBeFocused();
     await page.keyboard.press('Enter');
   }
+
+  await expect(page.getByRole('checkbox', { name: 'I understand' })).toBeInViewport();
 });
 
 test('acceptance check 11: swiping a trip and confirming shows the empty state', async ({ page }) => {

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '../theme';
@@ -15,11 +15,20 @@ interface ScreenProps {
   footer?: ReactNode;
   /** False when `children` scroll by themselves; they then get no padding. */
   isScrollable?: boolean;
+  scrollViewRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
 /** The frame of a screen without a map: header, offline strip, content and footer. */
-export function Screen({ title, leading, trailing, footer, isScrollable = true, children }: ScreenProps): ReactElement {
+export function Screen({
+  title,
+  leading,
+  trailing,
+  footer,
+  isScrollable = true,
+  scrollViewRef,
+  children,
+}: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
@@ -33,6 +42,7 @@ export function Screen({ title, leading, trailing, footer, isScrollable = true, 
       <OfflineStrip />
       {isScrollable ? (
         <ScrollView
+          ref={scrollViewRef}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom: spacing.md + (footer ? 0 : insets.bottom) }]}
         >

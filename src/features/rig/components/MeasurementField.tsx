@@ -22,7 +22,7 @@ interface MeasurementFieldProps {
   focusedName: MeasurementName | null;
   onFocusChange: (name: MeasurementName, isFocused: boolean) => void;
   /** Called by the return key of the field's last input. */
-  onNext?: () => void;
+  onNext: () => void;
 }
 
 export function MeasurementField({

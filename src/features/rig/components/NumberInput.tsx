@@ -28,8 +28,8 @@ interface NumberInputProps {
   onChangeText: (text: string) => void;
   onFocus: () => void;
   onBlur: () => void;
-  /** Called by the return key. Without it, that key closes the keyboard. */
-  onNext?: () => void;
+  /** Called by the return key. */
+  onNext: () => void;
 }
 
 /** An input as wide as its text, followed by its unit. */
@@ -64,8 +64,8 @@ export function NumberInput({
           aria-label={t('rig.inputLabel', { label, unit: t(`rig.unitNames.${unit}`) })}
           placeholder={placeholder}
           inputMode="decimal"
-          returnKeyType={onNext ? 'next' : 'done'}
-          submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}
+          returnKeyType="next"
+          submitBehavior="submit"
           selectTextOnFocus
           onFocus={onFocus}
           onBlur={onBlur}

@@ -1,7 +1,7 @@
-import { Children, useState, type ReactElement, type ReactNode } from 'react';
+import { Children, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
 import { Button } from '../../../shared/components/Button';
 import { CheckboxRow, SwitchRow } from '../../../shared/components/ChoiceRows';
@@ -42,6 +42,7 @@ export function RigForm({ form, leading, introduction }: RigFormProps): ReactEle
   const { control, changeUnits, focusField, submitForm } = form;
   const values = useWatch({ control }) as RigFormInput;
   const [focusedName, setFocusedName] = useState<MeasurementName | null>(null);
+  const scrollViewRef = useRef<ScrollView>(null);
   const invalidField = findFirstInvalidField(values);
   // The disclaimer is usually off screen, so its hint takes precedence once every field is valid.
   const hintedField = invalidField === 'isDisclaimerAccepted' ? invalidField : (focusedName ?? invalidField);
@@ -51,6 +52,10 @@ export function RigForm({ form, leading, introduction }: RigFormProps): ReactEle
     // The next field's focus event can precede this field's blur event.
     isFocused ? setFocusedName(name) : setFocusedName((current) => (current === name ? null : current));
 
+  const showDisclaimer = (): void => {
+    Keyboard.dismiss();
+    scrollViewRef.current?.scrollToEnd();
+  };
   const renderMeasurement = (name: MeasurementName, nextName?: MeasurementName): ReactElement => (
     <MeasurementField
       name={name}
@@ -58,7 +63,7 @@ export function RigForm({ form, leading, introduction }: RigFormProps): ReactEle
       control={control}
       focusedName={focusedName}
       onFocusChange={handleFocusChange}
-      onNext={nextName && ((): void => focusField(nextName))}
+      onNext={() => (nextName ? focusField(nextName) : showDisclaimer())}
     />
   );
   const unitsPicker = (
@@ -82,7 +87,13 @@ export function RigForm({ form, leading, introduction }: RigFormProps): ReactEle
   );
 
   return (
-    <Screen title={t('rig.title')} leading={leading} trailing={unitsPicker} footer={footer}>
+    <Screen
+      title={t('rig.title')}
+      leading={leading}
+      trailing={unitsPicker}
+      footer={footer}
+      scrollViewRef={scrollViewRef}
+    >
       {introduction}
       <RigDrawing values={values} focusedName={focusedName} />
       <ListGroup>
