@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     borderWidth: 1,
   },
-  message: { flex: 1, padding: spacing.md },
+  message: { flex: 1, minWidth: 0, padding: spacing.md },
 });
