@@ -1,16 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { OfflineError } from '../api/ApiError';
 import { useIsOffline } from '../api/connection';
 import { getTint, spacing, usePalette } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-/** Renders nothing while the server is reachable. */
-export function OfflineStrip(): ReactElement | null {
+/** Shows while the server is unreachable, or while `error`, from the screen's last request, is an `OfflineError`. */
+export function OfflineStrip({ error }: { error?: Error | null }): ReactElement | null {
   const { t } = useTranslation();
   const palette = usePalette();
-  if (!useIsOffline()) {
+  const isOffline = useIsOffline() || error instanceof OfflineError;
+  if (!isOffline) {
     return null;
   }
   return (

@@ -128,7 +128,7 @@ export function TripDetails({
 
   return (
     <>
-      <OfflineStrip />
+      <OfflineStrip error={planning.error} />
       <WaypointList
         ref={listRef}
         waypoints={reopenTrip(trip).waypoints}

@@ -68,7 +68,7 @@ export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearc
           onChangeText={setQuery}
         />
       </View>
-      <OfflineStrip />
+      <OfflineStrip error={search.error} />
       <ScrollView
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
