@@ -57,17 +57,7 @@ export function ToastStrip({ message, action }: ToastContent): ReactElement {
       <AppText onPress={hideToast} style={styles.text}>
         {message}
       </AppText>
-      {action && (
-        <Button
-          variant="text"
-          label={action.label}
-          style={styles.toastAction}
-          onPress={() => {
-            hideToast();
-            action.onPress();
-          }}
-        />
-      )}
+      {action && <Button {...action} variant="text" style={styles.toastAction} />}
     </View>
   );
 }

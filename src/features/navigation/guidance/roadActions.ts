@@ -16,7 +16,9 @@ function canAvoidRoad(state: NavigatingState): boolean {
   return ['onRoute', 'joining'].includes(state.tracking.status) && !isRouteUnsafe(state);
 }
 
+/** Also hides the toast that confirmed avoiding a road. */
 function removeAvoidedRoads(tripId: string, shouldRemove: (road: AvoidedRoad) => boolean): void {
+  hideToast();
   updateTrip(tripId, (trip) => ({ ...trip, avoidedRoads: trip.avoidedRoads.filter((road) => !shouldRemove(road)) }));
 }
 
@@ -47,7 +49,6 @@ function allowRoadAhead(): void {
   const session = getSession();
   if (session !== null) {
     const { tripId, navigation } = session;
-    hideToast();
     removeAvoidedRoads(tripId, (road) => isRoadOnRoute(road, navigation.plan.route, getRouteMile(navigation)));
   }
 }
