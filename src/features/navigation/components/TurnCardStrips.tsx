@@ -10,6 +10,7 @@ import { formatDistance } from '../../../shared/format/travel';
 import { getTint, sizes, spacing, usePalette } from '../../../shared/theme';
 import { hideToast, type ToastContent } from '../../../shared/toast';
 import { useUnits } from '../../../store/rig/rigStore';
+import { useIsLargeText } from '../../places/hooks/useFontScale';
 import type { GuidanceNotice } from '../utils/describeNotice';
 
 /** The smallest distance that `formatDistance` does not round to zero. */
@@ -32,6 +33,7 @@ export function FollowingStrip({ kind }: { kind: ManeuverKind }): ReactElement {
 
 export function NoticeStrip({ icon, text, distanceMi = 0 }: GuidanceNotice): ReactElement {
   const units = useUnits();
+  const isLargeText = useIsLargeText();
   const palette = usePalette();
   const colorStyle = { backgroundColor: getTint('warning', palette), borderColor: palette.divider };
   return (
@@ -40,7 +42,7 @@ export function NoticeStrip({ icon, text, distanceMi = 0 }: GuidanceNotice): Rea
       <AppText variant="bodyStrong" color="warning" style={styles.text}>
         {text}
       </AppText>
-      {distanceMi >= MIN_DISPLAYED_DISTANCE_MI && (
+      {!isLargeText && distanceMi >= MIN_DISPLAYED_DISTANCE_MI && (
         <AppText variant="name" color="warning">
           {formatDistance(distanceMi, units)}
         </AppText>

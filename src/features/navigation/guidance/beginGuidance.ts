@@ -7,6 +7,7 @@ import { useSavedGuidanceStore } from '../../../store/guidance/savedGuidance';
 import { useSavedProgressStore } from '../../../store/guidance/savedProgress';
 import { getRig } from '../../../store/rig/rigStore';
 import { loadRoute } from '../../../store/routes/routeStore';
+import { assertRigSelected } from '../../../store/sync/conflictStore';
 import { planTrip } from '../../../store/trips/tripPlanning';
 import { requireTrip, updateTrip } from '../../../store/trips/tripStore';
 import { createNavigationState } from '../machine/reduceNavigation';
@@ -67,6 +68,7 @@ export async function beginGuidance(tripId: string, signal: AbortSignal): Promis
   if (signal.aborted) {
     return;
   }
+  assertRigSelected();
   const { plan, plannedRig, legIndex, routeMile } = position;
   useGuidanceStore.setState({ session: null });
   updateTrip(tripId, (trip) => activateTrip(restartIfFinished(trip)));
