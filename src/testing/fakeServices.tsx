@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useImperativeHandle, type ReactElement } from 'react';
 import { Pressable, Text, View } from 'react-native';
+import { unavailableBilling } from '../native/unavailableBilling';
 import { getBoundsCenter } from '../shared/geometry/bounds';
 import type { Services } from '../shared/services';
-import type { Entitlement } from '../shared/services/billing';
 import type { LocationPermission, PositionFix, Unsubscribe } from '../shared/services/device';
 import type { MapHandle, MapViewProps } from '../shared/services/map';
 import { KINGMAN } from './builders';
@@ -53,14 +53,6 @@ export function createFakeServices({ isConnected = true, locationPermission = 'g
   const mapHandle = { fitBounds: jest.fn(), moveCamera: jest.fn() };
   const recordMapProps = jest.fn<void, [MapViewProps]>();
   const spokenTexts: string[] = [];
-  const getFreeEntitlement = async (): Promise<Entitlement> => ({
-    userId: null,
-    tier: 'free',
-    plan: null,
-    trialEndsAt: null,
-    expiresAt: null,
-    checkedAt: new Date().toISOString(),
-  });
 
   function FakeMapView(props: MapViewProps): ReactElement {
     const { ref, initialBounds: bounds, markers, onViewportChange } = props;
@@ -89,12 +81,7 @@ export function createFakeServices({ isConnected = true, locationPermission = 'g
     MapView: FakeMapView,
     WebPage: ({ url }) => <Text>Page at {url}</Text>,
     AdSlot: () => <Text>Advertisement</Text>,
-    billing: {
-      getPlans: async () => [],
-      purchase: async () => ({ outcome: 'refused' }),
-      restore: getFreeEntitlement,
-      entitlement: getFreeEntitlement,
-    },
+    billing: unavailableBilling,
     carDisplay: createFakeCarDisplay(),
     compass: { watchHeading: headings.subscribe },
     connectivity: {

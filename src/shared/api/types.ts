@@ -18,7 +18,6 @@ export type ForecastDay = Schemas['ForecastDay'];
 export type FuelType = Schemas['FuelType'];
 export type GeocodeResult = Schemas['GeocodeResult'];
 export type GuestSession = Schemas['GuestSession'];
-export type Hookups = Schemas['Hookups'];
 export type Maneuver = Schemas['Maneuver'];
 export type ManeuverKind = Schemas['ManeuverKind'];
 export type PlaceDetail = Schemas['PlaceDetail'];
