@@ -1,11 +1,11 @@
 import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../src/shared/components/AppText';
-import { colors, radii, spacing } from '../src/shared/theme';
+import { colors, spacing } from '../src/shared/theme';
 
 const SAMPLE_SOURCES = (process.env.EXPO_PUBLIC_SAMPLE_DATA ?? '').split(',').filter(Boolean);
 
-/** Adds a line at the bottom edge that says which data is invented. */
+/** Adds a strip below the app that says which data is invented. */
 export function withSampleNotice(App: ComponentType): ComponentType {
   return function AppWithSampleNotice(): ReactElement {
     return (
@@ -23,14 +23,6 @@ export function withSampleNotice(App: ComponentType): ComponentType {
 
 const styles = StyleSheet.create({
   root: { flex: 1 },
-  notice: {
-    position: 'absolute',
-    bottom: 0,
-    alignSelf: 'center',
-    paddingHorizontal: spacing.sm,
-    backgroundColor: colors.background,
-    borderTopLeftRadius: radii.badge,
-    borderTopRightRadius: radii.badge,
-    pointerEvents: 'none',
-  },
+  // The strip covers part of the app's bottom padding, because the browser's safe area frame ignores its height.
+  notice: { marginTop: -spacing.sm, textAlign: 'center', backgroundColor: colors.background },
 });
