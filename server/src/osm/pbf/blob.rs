@@ -5,22 +5,16 @@ use std::io::{Read, Seek, SeekFrom};
 use std::ops::Range;
 use std::path::Path;
 
-use anyhow::{bail, ensure};
+use anyhow::{Context, ensure};
+use bytes::Bytes;
 use flate2::bufread::ZlibDecoder;
+use prost::Message;
 
-use super::wire::Value::{Bytes, Varint};
-use super::wire::read_fields;
+use super::messages::{Blob, BlobHeader};
 
 /// The format's limit on a blob, compressed or not.
 const MAX_BLOB_BYTES: u64 = 32 * 1024 * 1024;
 const HEADER_SIZE_BYTES: u64 = 4;
-
-// Field numbers of fileformat.proto.
-const HEADER_TYPE: u64 = 1;
-const HEADER_DATA_SIZE: u64 = 3;
-const BLOB_RAW: u64 = 1;
-const BLOB_RAW_SIZE: u64 = 2;
-const BLOB_ZLIB_DATA: u64 = 3;
 
 /// The byte range of each blob of map data. Reads the headers only.
 pub fn list_data_blobs(path: &Path) -> anyhow::Result<Vec<Range<u64>>> {
@@ -35,18 +29,11 @@ pub fn list_data_blobs(path: &Path) -> anyhow::Result<Vec<Range<u64>>> {
         let header_offset = offset + HEADER_SIZE_BYTES;
         let blob_offset = header_offset + u64::from(u32::from_be_bytes(header_size));
 
-        let (mut is_data, mut blob_size) = (false, 0);
-        for field in read_fields(&read_range(&mut file, header_offset..blob_offset)?) {
-            match field? {
-                (HEADER_TYPE, Bytes(blob_type)) => is_data = blob_type == b"OSMData",
-                (HEADER_DATA_SIZE, Varint(size)) => blob_size = size,
-                _ => {}
-            }
-        }
+        let header = BlobHeader::decode(read_range(&mut file, header_offset..blob_offset)?)?;
         // An unfinished download can be padded with zeros to its full size.
-        ensure!(blob_size > 0, "empty blob: byte_offset={offset}");
-        offset = blob_offset.saturating_add(blob_size);
-        if is_data {
+        ensure!(header.blob_size > 0, "empty blob: byte_offset={offset}");
+        offset = blob_offset.saturating_add(header.blob_size);
+        if header.blob_type == "OSMData" {
             ranges.push(blob_offset..offset);
         }
     }
@@ -58,31 +45,26 @@ pub fn list_data_blobs(path: &Path) -> anyhow::Result<Vec<Range<u64>>> {
 }
 
 /// The decompressed content of the blob in `range`.
-pub fn read_blob(path: &Path, range: Range<u64>) -> anyhow::Result<Vec<u8>> {
-    let blob = read_range(&mut File::open(path)?, range)?;
-    let mut content = Vec::new();
-    for field in read_fields(&blob) {
-        match field? {
-            (BLOB_RAW, Bytes(data)) => return Ok(data.to_vec()),
-            (BLOB_RAW_SIZE, Varint(size)) => content.reserve_exact(check_size(size)?),
-            (BLOB_ZLIB_DATA, Bytes(data)) => {
-                ZlibDecoder::new(data)
-                    .take(MAX_BLOB_BYTES + 1)
-                    .read_to_end(&mut content)?;
-                check_size(content.len() as u64)?;
-                return Ok(content);
-            }
-            _ => {}
-        }
-    }
-    bail!("unsupported compression: expected zlib or none")
+pub fn read_blob(path: &Path, range: Range<u64>) -> anyhow::Result<Bytes> {
+    let blob = Blob::decode(read_range(&mut File::open(path)?, range)?)?;
+    let Some(zlib_data) = blob.zlib_data else {
+        return blob
+            .raw_data
+            .context("unsupported compression: expected zlib or none");
+    };
+    let mut content = Vec::with_capacity(check_size(blob.raw_size)?);
+    ZlibDecoder::new(&zlib_data[..])
+        .take(MAX_BLOB_BYTES + 1)
+        .read_to_end(&mut content)?;
+    check_size(content.len() as u64)?;
+    Ok(content.into())
 }
 
-fn read_range(file: &mut File, range: Range<u64>) -> anyhow::Result<Vec<u8>> {
+fn read_range(file: &mut File, range: Range<u64>) -> anyhow::Result<Bytes> {
     let mut bytes = vec![0; check_size(range.end - range.start)?];
     file.seek(SeekFrom::Start(range.start))?;
     file.read_exact(&mut bytes)?;
-    Ok(bytes)
+    Ok(bytes.into())
 }
 
 fn check_size(byte_count: u64) -> anyhow::Result<usize> {

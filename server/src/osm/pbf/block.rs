@@ -1,113 +1,57 @@
-//! Decodes the elements of one block, one at a time.
-//!
-//! Some tools write blocks of up to 32 MB. A generated decoder would hold all the elements of such
-//! a block at once, in several times that memory.
+//! Converts the messages of one block to elements, one at a time.
+
+use std::iter::from_fn;
 
 use anyhow::Context;
+use bytes::Bytes;
+use integer_encoding::VarInt;
 use itertools::izip;
+use prost::Message;
 
-use super::wire::Value::{Bytes, Varint};
-use super::wire::{decode_zigzag, read_deltas, read_fields, read_varints};
+use super::messages::{DenseNodes, Node, PrimitiveBlock, PrimitiveGroup, Relation, Way};
 use crate::geometry::Coordinate;
 use crate::osm::element::Element;
 use crate::places::OsmType;
 
 const NANODEGREES_PER_DEGREE: f64 = 1e9;
-const DEFAULT_GRANULARITY: f64 = 100.0;
+const MEMBER_TYPE_NODE: u32 = 0;
+const MEMBER_TYPE_WAY: u32 = 1;
 
-// Field numbers and enum values of osmformat.proto.
-const BLOCK_STRING_TABLE: u64 = 1;
-const BLOCK_GROUP: u64 = 2;
-const BLOCK_GRANULARITY: u64 = 17;
-const BLOCK_LAT_OFFSET: u64 = 19;
-const BLOCK_LON_OFFSET: u64 = 20;
-const GROUP_NODE: u64 = 1;
-const GROUP_DENSE_NODES: u64 = 2;
-const GROUP_WAY: u64 = 3;
-const GROUP_RELATION: u64 = 4;
-const ELEMENT_ID: u64 = 1;
-const ELEMENT_KEYS: u64 = 2;
-const ELEMENT_VALUES: u64 = 3;
-const NODE_LAT: u64 = 8;
-const NODE_LON: u64 = 9;
-const DENSE_NODE_TAGS: u64 = 10;
-const WAY_NODE_IDS: u64 = 8;
-const RELATION_MEMBER_IDS: u64 = 9;
-const RELATION_MEMBER_TYPES: u64 = 10;
-const MEMBER_TYPE_NODE: u64 = 0;
-const MEMBER_TYPE_WAY: u64 = 1;
-
-#[derive(Default)]
-pub struct Block<'a> {
-    strings: Vec<&'a str>,
-    groups: Vec<&'a [u8]>,
-    /// The unit of coordinates. It and the offsets are in nanodegrees.
-    granularity: f64,
-    lat_offset: f64,
-    lon_offset: f64,
+pub fn visit_elements(content: Bytes, mut visit: impl FnMut(&Element)) -> anyhow::Result<()> {
+    let block = PrimitiveBlock::decode(content)?;
+    for group in &block.groups {
+        let group = PrimitiveGroup::decode(group.clone())?;
+        if let Some(dense_nodes) = &group.dense_nodes {
+            block.visit_dense_nodes(dense_nodes, &mut visit)?;
+        }
+        for node in &group.nodes {
+            visit(&block.convert_node(&Node::decode(&node[..])?)?);
+        }
+        for way in &group.ways {
+            visit(&block.convert_way(Way::decode(&way[..])?)?);
+        }
+        for relation in &group.relations {
+            visit(&block.convert_relation(Relation::decode(&relation[..])?)?);
+        }
+    }
+    Ok(())
 }
 
-impl<'a> Block<'a> {
-    pub fn parse(message: &'a [u8]) -> anyhow::Result<Self> {
-        let mut block = Self {
-            granularity: DEFAULT_GRANULARITY,
-            ..Self::default()
-        };
-        for field in read_fields(message) {
-            match field? {
-                (BLOCK_STRING_TABLE, Bytes(table)) => block.strings = read_strings(table)?,
-                (BLOCK_GROUP, Bytes(group)) => block.groups.push(group),
-                (BLOCK_GRANULARITY, Varint(value)) => block.granularity = value as f64,
-                (BLOCK_LAT_OFFSET, Varint(value)) => block.lat_offset = value as i64 as f64,
-                (BLOCK_LON_OFFSET, Varint(value)) => block.lon_offset = value as i64 as f64,
-                _ => {}
-            }
-        }
-        Ok(block)
-    }
-
-    pub fn visit_elements(&self, mut visit: impl FnMut(&Element)) -> anyhow::Result<()> {
-        // Reused, so that an element costs no allocation.
-        let mut element = Element::new(OsmType::Node, 0);
-        for field in self.groups.iter().flat_map(|group| read_fields(group)) {
-            let (osm_type, message) = match field? {
-                (GROUP_NODE, Bytes(message)) => (OsmType::Node, message),
-                (GROUP_WAY, Bytes(message)) => (OsmType::Way, message),
-                (GROUP_RELATION, Bytes(message)) => (OsmType::Relation, message),
-                (GROUP_DENSE_NODES, Bytes(message)) => {
-                    self.visit_dense_nodes(message, &mut visit)?;
-                    continue;
-                }
-                _ => continue,
-            };
-            self.decode_element(osm_type, message, &mut element)?;
-            visit(&element);
-        }
-        Ok(())
-    }
-
+impl PrimitiveBlock {
     fn visit_dense_nodes(
         &self,
-        message: &[u8],
+        nodes: &DenseNodes,
         mut visit: impl FnMut(&Element),
     ) -> anyhow::Result<()> {
-        let [mut ids, mut lats, mut lons, mut tags]: [&[u8]; 4] = Default::default();
-        for field in read_fields(message) {
-            match field? {
-                (ELEMENT_ID, Bytes(bytes)) => ids = bytes,
-                (NODE_LAT, Bytes(bytes)) => lats = bytes,
-                (NODE_LON, Bytes(bytes)) => lons = bytes,
-                (DENSE_NODE_TAGS, Bytes(bytes)) => tags = bytes,
-                _ => {}
-            }
-        }
-        let mut string_indexes = read_varints(tags);
+        let [ids, lats, lons] = [&nodes.id_deltas, &nodes.lat_deltas, &nodes.lon_deltas]
+            .map(|deltas| accumulate_deltas(read_packed_field(deltas)));
+        let mut string_indexes = read_packed_field(&nodes.tags);
+        // Reused, so that a node costs no allocation.
         let mut node = Element::new(OsmType::Node, 0);
-        for (id, lat, lon) in izip!(read_deltas(ids), read_deltas(lats), read_deltas(lons)) {
+        for (id, lat, lon) in izip!(ids, lats, lons) {
             node.id = id;
-            node.position = Some(self.decode_position(lat, lon));
+            node.position = Some(self.convert_position(lat, lon));
             node.tags.clear();
-            // Keys and values alternate, and a 0 ends each node's tags.
             while let Some(key_index @ 1..) = string_indexes.next() {
                 let value_index = string_indexes.next().context("tag has no value")?;
                 node.tags.push(self.get_tag(key_index, value_index)?);
@@ -117,73 +61,74 @@ impl<'a> Block<'a> {
         Ok(())
     }
 
-    /// Overwrites `element`.
-    fn decode_element(
-        &self,
-        osm_type: OsmType,
-        message: &[u8],
-        element: &mut Element<'a>,
-    ) -> anyhow::Result<()> {
-        use OsmType::{Node, Relation, Way};
-        element.osm_type = osm_type;
-        element.tags.clear();
-        element.node_ids.clear();
-        element.way_ids.clear();
+    fn convert_node(&self, node: &Node) -> anyhow::Result<Element<'_>> {
+        Ok(Element {
+            tags: self.list_tags(&node.keys, &node.values)?,
+            position: Some(self.convert_position(node.lat, node.lon)),
+            ..Element::new(OsmType::Node, node.id)
+        })
+    }
 
-        let (mut lat, mut lon) = (0, 0);
-        let [mut keys, mut values, mut member_ids, mut member_types]: [&[u8]; 4] =
-            Default::default();
-        for field in read_fields(message) {
-            match (osm_type, field?) {
-                (Node, (ELEMENT_ID, Varint(id))) => element.id = decode_zigzag(id),
-                (_, (ELEMENT_ID, Varint(id))) => element.id = id as i64,
-                (_, (ELEMENT_KEYS, Bytes(bytes))) => keys = bytes,
-                (_, (ELEMENT_VALUES, Bytes(bytes))) => values = bytes,
-                (Node, (NODE_LAT, Varint(value))) => lat = decode_zigzag(value),
-                (Node, (NODE_LON, Varint(value))) => lon = decode_zigzag(value),
-                (Way, (WAY_NODE_IDS, Bytes(bytes))) => element.node_ids.extend(read_deltas(bytes)),
-                (Relation, (RELATION_MEMBER_IDS, Bytes(bytes))) => member_ids = bytes,
-                (Relation, (RELATION_MEMBER_TYPES, Bytes(bytes))) => member_types = bytes,
-                _ => {}
-            }
-        }
+    fn convert_way(&self, way: Way) -> anyhow::Result<Element<'_>> {
+        Ok(Element {
+            tags: self.list_tags(&way.keys, &way.values)?,
+            node_ids: accumulate_deltas(way.node_id_deltas).collect(),
+            ..Element::new(OsmType::Way, way.id)
+        })
+    }
 
-        element.position = (osm_type == Node).then(|| self.decode_position(lat, lon));
-        for (key_index, value_index) in read_varints(keys).zip(read_varints(values)) {
-            element.tags.push(self.get_tag(key_index, value_index)?);
-        }
-        for (id, member_type) in read_deltas(member_ids).zip(read_varints(member_types)) {
+    fn convert_relation(&self, relation: Relation) -> anyhow::Result<Element<'_>> {
+        let mut element = Element {
+            tags: self.list_tags(&relation.keys, &relation.values)?,
+            ..Element::new(OsmType::Relation, relation.id)
+        };
+        let member_ids = accumulate_deltas(relation.member_id_deltas);
+        for (id, member_type) in member_ids.zip(relation.member_types) {
             match member_type {
                 MEMBER_TYPE_NODE => element.node_ids.push(id),
                 MEMBER_TYPE_WAY => element.way_ids.push(id),
                 _ => {}
             }
         }
-        Ok(())
+        Ok(element)
     }
 
-    fn decode_position(&self, lat: i64, lon: i64) -> Coordinate {
+    fn convert_position(&self, lat: i64, lon: i64) -> Coordinate {
+        let convert_to_degrees = |offset: i64, value: i64| {
+            (offset as f64 + self.granularity as f64 * value as f64) / NANODEGREES_PER_DEGREE
+        };
         Coordinate {
-            lat: (self.lat_offset + self.granularity * lat as f64) / NANODEGREES_PER_DEGREE,
-            lon: (self.lon_offset + self.granularity * lon as f64) / NANODEGREES_PER_DEGREE,
+            lat: convert_to_degrees(self.lat_offset, lat),
+            lon: convert_to_degrees(self.lon_offset, lon),
         }
     }
 
-    fn get_tag(&self, key_index: u64, value_index: u64) -> anyhow::Result<(&'a str, &'a str)> {
-        let get_string = |index: u64| {
-            let string = self.strings.get(index as usize).copied();
+    fn list_tags(&self, keys: &[u32], values: &[u32]) -> anyhow::Result<Vec<(&str, &str)>> {
+        izip!(keys, values)
+            .map(|(&key_index, &value_index)| self.get_tag(key_index, value_index))
+            .collect()
+    }
+
+    fn get_tag(&self, key_index: u32, value_index: u32) -> anyhow::Result<(&str, &str)> {
+        let get_string = |index: u32| {
+            let string = self.string_table.strings.get(index as usize);
             string.with_context(|| format!("unknown string: index={index}"))
         };
         Ok((get_string(key_index)?, get_string(value_index)?))
     }
 }
 
-fn read_strings(table: &[u8]) -> anyhow::Result<Vec<&str>> {
-    let mut strings = Vec::new();
-    for field in read_fields(table) {
-        if let (_, Bytes(bytes)) = field? {
-            strings.push(str::from_utf8(bytes)?);
-        }
-    }
-    Ok(strings)
+fn read_packed_field<T: VarInt>(mut bytes: &[u8]) -> impl Iterator<Item = T> {
+    from_fn(move || {
+        let (value, byte_count) = T::decode_var(bytes)?;
+        bytes = &bytes[byte_count..];
+        Some(value)
+    })
+}
+
+fn accumulate_deltas(deltas: impl IntoIterator<Item = i64>) -> impl Iterator<Item = i64> {
+    deltas.into_iter().scan(0_i64, |sum, delta| {
+        *sum = sum.wrapping_add(delta);
+        Some(*sum)
+    })
 }

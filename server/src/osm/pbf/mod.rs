@@ -2,7 +2,7 @@
 
 mod blob;
 mod block;
-mod wire;
+mod messages;
 
 use std::ops::Range;
 use std::path::{Path, PathBuf};
@@ -13,7 +13,7 @@ use indicatif::ProgressBar;
 use rayon::prelude::*;
 
 use self::blob::{list_data_blobs, read_blob};
-use self::block::Block;
+use self::block::visit_elements;
 use super::element::Element;
 use crate::places::OsmType;
 
@@ -78,7 +78,7 @@ impl PbfFile {
         let content = read_blob(&self.path, block.byte_range.clone())?;
         let mut selection = Vec::new();
         let mut osm_types = Vec::new();
-        Block::parse(&content)?.visit_elements(|element| {
+        visit_elements(content, |element| {
             if osm_types.last() != Some(&element.osm_type) {
                 osm_types.push(element.osm_type);
             }
