@@ -40,8 +40,8 @@ impl RestrictionIndex {
 
     /// Whether a restriction that blocks `rig`, in either direction, lies within `radius_mi`.
     ///
-    /// Roads closed to all motor vehicles do not count, since a motorway has such a crossover every
-    /// few miles. `has_closed_road_within` finds those.
+    /// Closed minor roads do not count, since a motorway has one every few miles.
+    /// `has_closed_road_within` finds those too.
     pub fn has_blocking_restriction_within(
         &self,
         rig: &Rig,
@@ -49,7 +49,7 @@ impl RestrictionIndex {
         radius_mi: f64,
     ) -> bool {
         self.has_rule_within(center, radius_mi * METERS_PER_MILE, |rule| {
-            rule.restriction != Restriction::MotorVehicleBan
+            rule.restriction != Restriction::ClosedMinorRoad
                 && rule.rig_class.includes(rig)
                 && rule.restriction.severity(rig) == Severity::Blocking
         })
@@ -57,7 +57,10 @@ impl RestrictionIndex {
 
     pub fn has_closed_road_within(&self, center: Coordinate, radius_mi: f64) -> bool {
         self.has_rule_within(center, radius_mi * METERS_PER_MILE, |rule| {
-            rule.restriction == Restriction::MotorVehicleBan
+            matches!(
+                rule.restriction,
+                Restriction::MotorVehicleBan | Restriction::ClosedMinorRoad
+            )
         })
     }
 

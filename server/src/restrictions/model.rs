@@ -26,9 +26,11 @@ pub enum Restriction {
         dimension: Dimension,
         tag_value: String,
     },
-    /// `maxheight=below_default`.
+    /// `maxheight=below_default`, or a height bar with no `maxheight`.
     UnmeasuredClearance,
     MotorVehicleBan,
+    /// A `MotorVehicleBan` on a service road or track, such as a motorway's emergency crossover.
+    ClosedMinorRoad,
     MotorhomeBan,
     TrailerBan,
     /// A parkway is a motorway or trunk road that is closed to trucks, and so built for cars only.
@@ -59,7 +61,10 @@ impl Restriction {
             Self::UnmeasuredClearance if rig.height_in >= DEFAULT_CLEARANCE_IN => {
                 Severity::Blocking
             }
-            Self::MotorVehicleBan | Self::MotorhomeBan | Self::TrailerBan => Severity::Blocking,
+            Self::MotorVehicleBan
+            | Self::ClosedMinorRoad
+            | Self::MotorhomeBan
+            | Self::TrailerBan => Severity::Blocking,
             Self::TruckBan { is_parkway } if is_parkway || is_heavy(rig) => Severity::Avoidable,
             Self::Ford | Self::RoughRoad => Severity::Avoidable,
             Self::Maximum { .. }
@@ -83,7 +88,9 @@ impl Restriction {
                 dimension.into()
             }
             Self::UnmeasuredClearance => RestrictionKind::Height,
-            Self::MotorVehicleBan | Self::SeasonalClosure => RestrictionKind::MotorVehicleBan,
+            Self::MotorVehicleBan | Self::ClosedMinorRoad | Self::SeasonalClosure => {
+                RestrictionKind::MotorVehicleBan
+            }
             Self::MotorhomeBan => RestrictionKind::MotorhomeBan,
             Self::TrailerBan => RestrictionKind::TrailerBan,
             Self::TruckBan { .. } => RestrictionKind::TruckBan,

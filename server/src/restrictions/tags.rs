@@ -28,6 +28,16 @@ const NON_MOTOR_HIGHWAY_VALUES: [&str; 7] = [
     "corridor",
 ];
 const ROUGH_SMOOTHNESS_VALUES: [&str; 4] = ["very_bad", "horrible", "very_horrible", "impassable"];
+const HEIGHT_BAR_TAG: (&str, &str) = ("barrier", "height_restrictor");
+
+#[derive(Clone, Copy, PartialEq)]
+enum RoadClass {
+    /// A motorway or trunk road.
+    Major,
+    Ordinary,
+    /// A service road or track that is not meant for trucks.
+    Minor,
+}
 
 /// A tag whose key is split into its base and the meaning of its suffixes.
 struct Tag<'a> {
@@ -40,18 +50,20 @@ struct Tag<'a> {
 
 /// A fast filter: an object with no such tag has no rules.
 pub fn is_restriction_tag(key: &str, value: &str) -> bool {
-    let base_key = key.split_once(':').map_or(key, |(base_key, _)| base_key);
+    let base_key = get_base_key(key);
     if is_access_key(base_key) {
         return key.contains(":conditional") || is_prohibited(value);
     }
-    parse_maximum_key(base_key).is_some() || parse_hazard(base_key, value).is_some()
+    parse_maximum_key(base_key).is_some()
+        || parse_hazard(base_key, value).is_some()
+        || (key, value) == HEIGHT_BAR_TAG
 }
 
 /// Whether a router could send a vehicle along a way with these tags.
 pub fn is_drivable(tags: &[(&str, &str)]) -> bool {
     let is_open_to_vehicles = || {
         tags.iter()
-            .any(|&(key, value)| is_access_key(key) && !is_prohibited(value))
+            .any(|&(key, value)| is_access_key(get_base_key(key)) && !is_prohibited(value))
     };
     tags.iter().any(|tag| match *tag {
         ("highway", value) => !NON_MOTOR_HIGHWAY_VALUES.contains(&value) || is_open_to_vehicles(),
@@ -65,16 +77,21 @@ pub fn parse_rules(raw_tags: &[(&str, &str)]) -> Vec<Rule> {
         .iter()
         .filter_map(|&(key, value)| parse_tag(key, value))
         .collect();
-    let is_parkway = raw_tags
-        .iter()
-        .any(|tag| matches!(tag, ("highway", "motorway" | "trunk")));
+    let road_class = classify_road(raw_tags);
 
     let mut rules = Vec::new();
+    if raw_tags.contains(&HEIGHT_BAR_TAG) && tags.iter().all(|tag| tag.base_key != "maxheight") {
+        rules.push(Rule {
+            restriction: Restriction::UnmeasuredClearance,
+            rig_class: RigClass::Any,
+            direction: None,
+        });
+    }
     for tag in &tags {
         if let Some(dimension) = parse_maximum_key(tag.base_key) {
             rules.extend(parse_maximum_rules(tag, dimension));
         } else if is_access_key(tag.base_key) && tag.is_conditional {
-            rules.extend(parse_conditional_access(tag, is_parkway));
+            rules.extend(parse_conditional_access(tag, road_class));
         } else if let Some(restriction) = parse_hazard(tag.base_key, tag.value) {
             rules.push(Rule {
                 restriction,
@@ -91,7 +108,7 @@ pub fn parse_rules(raw_tags: &[(&str, &str)]) -> Vec<Rule> {
         &[TRUCK_KEY],
     ] {
         for direction in [Direction::Forward, Direction::Backward] {
-            rules.extend(find_ban(&tags, hierarchy, direction, is_parkway));
+            rules.extend(find_ban(&tags, hierarchy, direction, road_class));
         }
     }
     rules
@@ -113,12 +130,29 @@ fn parse_tag<'a>(key: &'a str, value: &'a str) -> Option<Tag<'a>> {
             "forward" => tag.direction = Some(Direction::Forward),
             "backward" => tag.direction = Some(Direction::Backward),
             "conditional" => tag.is_conditional = true,
-            "physical" | "legal" | "lanes" | "both_ways" => {}
+            "physical" | "legal" | "lanes" | "both_ways" | "rv" => {}
+            // An arch is lowest at its sides, and a rig cannot count on having the middle.
+            "left" | "right" if tag.base_key == "maxheight" => {}
             _ if is_access_key(suffix) => tag.rig_class = get_rig_class(suffix),
             _ => return None,
         }
     }
     Some(tag)
+}
+
+fn classify_road(tags: &[(&str, &str)]) -> RoadClass {
+    let find_value = |key: &str| tags.iter().find(|tag| tag.0 == key).map(|tag| tag.1);
+    match find_value("highway") {
+        Some("motorway" | "trunk") => RoadClass::Major,
+        Some("service" | "track") if find_value(TRUCK_KEY).is_none_or(is_prohibited) => {
+            RoadClass::Minor
+        }
+        _ => RoadClass::Ordinary,
+    }
+}
+
+fn get_base_key(key: &str) -> &str {
+    key.split_once(':').map_or(key, |(base_key, _)| base_key)
 }
 
 fn is_access_key(key: &str) -> bool {
@@ -133,11 +167,14 @@ fn get_rig_class(access_key: &str) -> RigClass {
     }
 }
 
-fn get_ban(access_key: &str, is_parkway: bool) -> Restriction {
+fn get_ban(access_key: &str, road_class: RoadClass) -> Restriction {
     match get_rig_class(access_key) {
-        RigClass::Heavy => Restriction::TruckBan { is_parkway },
+        RigClass::Heavy => Restriction::TruckBan {
+            is_parkway: road_class == RoadClass::Major,
+        },
         RigClass::Towing => Restriction::TrailerBan,
         RigClass::Any if access_key == "motorhome" => Restriction::MotorhomeBan,
+        RigClass::Any if road_class == RoadClass::Minor => Restriction::ClosedMinorRoad,
         RigClass::Any => Restriction::MotorVehicleBan,
     }
 }
@@ -184,15 +221,17 @@ fn parse_maximum_rules(tag: &Tag, dimension: Dimension) -> Vec<Rule> {
         .collect()
 }
 
-fn parse_conditional_access(tag: &Tag, is_parkway: bool) -> Vec<Rule> {
+fn parse_conditional_access(tag: &Tag, road_class: RoadClass) -> Vec<Rule> {
     split_clauses(tag.value)
         .into_iter()
         .filter(|clause| !PERMISSIVE_VALUES.contains(&clause.value))
         .flat_map(|clause| match parse_comparisons(clause.condition) {
             Some(maximums) => maximums,
             None if !is_prohibited(clause.value) => Vec::new(),
-            None => match get_ban(tag.base_key, is_parkway) {
-                Restriction::MotorVehicleBan => vec![Restriction::SeasonalClosure],
+            None => match get_ban(tag.base_key, road_class) {
+                Restriction::MotorVehicleBan | Restriction::ClosedMinorRoad => {
+                    vec![Restriction::SeasonalClosure]
+                }
                 ban => vec![ban],
             },
         })
@@ -205,7 +244,7 @@ fn find_ban(
     tags: &[Tag],
     hierarchy: &[&str],
     direction: Direction,
-    is_parkway: bool,
+    road_class: RoadClass,
 ) -> Option<Rule> {
     let tag = hierarchy.iter().rev().find_map(|&key| {
         tags.iter()
@@ -214,7 +253,7 @@ fn find_ban(
             .max_by_key(|tag| (tag.direction.is_some(), is_prohibited(tag.value)))
     })?;
     is_prohibited(tag.value)
-        .then(|| build_access_rule(tag, get_ban(tag.base_key, is_parkway), Some(direction)))
+        .then(|| build_access_rule(tag, get_ban(tag.base_key, road_class), Some(direction)))
 }
 
 fn build_access_rule(tag: &Tag, restriction: Restriction, direction: Option<Direction>) -> Rule {

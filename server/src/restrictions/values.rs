@@ -21,7 +21,7 @@ const MAX_UNITLESS_CLEARANCE_M: f64 = 6.0;
 const MAX_UNITLESS_CLEARANCE_FT: f64 = 60.0;
 /// A larger length without a unit is in feet.
 const MAX_UNITLESS_LENGTH_M: f64 = 30.0;
-/// From here on, a weight without a unit is in pounds and not in tons.
+/// From here on, a weight is not in tons: without a unit it is in pounds.
 const MIN_UNITLESS_WEIGHT_LB: f64 = 1000.0;
 
 /// A number and its unit, then optionally a second number and its unit.
@@ -157,11 +157,13 @@ fn convert_to_inches(number: f64, unit: &str) -> Option<f64> {
 
 fn convert_to_pounds(number: f64, unit: &str) -> Option<f64> {
     match unit {
+        "lb" | "lbs" | "pound" | "pounds" => Some(number),
+        "kg" => Some(number / KILOGRAMS_PER_POUND),
+        // `7,500 t` may mean 7.5 tons, 7,500 lb or 7,500 kg.
+        _ if number >= MIN_UNITLESS_WEIGHT_LB => None,
         // OpenStreetMap defines `t` as tonnes. US signs mean short tons, which is
         // also the stricter reading.
         "t" | "st" | "ton" | "tons" => Some(number * POUNDS_PER_SHORT_TON),
-        "lb" | "lbs" | "pound" | "pounds" => Some(number),
-        "kg" => Some(number / KILOGRAMS_PER_POUND),
         "tonne" | "tonnes" => Some(number * 1000.0 / KILOGRAMS_PER_POUND),
         _ => None,
     }

@@ -244,6 +244,7 @@ fn describe_restriction(restriction: &Restriction, rig: &Rig) -> Option<WarningD
         Restriction::SeasonalClosure => Some(WarningDetail::SeasonalClosure),
         Restriction::Maximum { .. }
         | Restriction::MotorVehicleBan
+        | Restriction::ClosedMinorRoad
         | Restriction::MotorhomeBan
         | Restriction::TrailerBan => None,
     }

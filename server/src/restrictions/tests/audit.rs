@@ -116,12 +116,13 @@ fn proximity_query_respects_its_radius() {
 }
 
 #[test]
-fn proximity_query_ignores_passable_and_closed_roads() {
+fn proximity_query_ignores_passable_and_closed_minor_roads() {
     assert!(!has_blocking_restriction(
         &[
             ("maxheight", "14'"),
             ("ford", "yes"),
             ("trailer", "no"),
+            ("highway", "service"),
             ("access", "no")
         ],
         2.0
@@ -129,9 +130,19 @@ fn proximity_query_ignores_passable_and_closed_roads() {
 }
 
 #[test]
+fn proximity_query_finds_closed_public_roads_and_roads_for_trucks_only() {
+    for tags in [
+        &[("highway", "tertiary"), ("access", "no")][..],
+        &[("highway", "service"), ("access", "no"), ("hgv", "yes")],
+    ] {
+        assert!(has_blocking_restriction(tags, 2.0), "{tags:?}");
+    }
+}
+
+#[test]
 fn closed_road_query_finds_only_roads_closed_to_every_rig() {
     let results = [("access", "no"), ("trailer", "no")].map(|tag| {
-        RestrictionIndex::new(1, vec![build_way(&WAY, &[tag])])
+        RestrictionIndex::new(1, vec![build_way(&WAY, &[("highway", "service"), tag])])
             .has_closed_road_within(build_point(0.0, 100.0), 1.0)
     });
 

@@ -35,6 +35,8 @@ fn maximum_applies_under_every_key_variant() {
             ("maxheight:physical", "11'"),
             ("maxheight:hgv", "11'"),
             ("maxheight:lanes:forward", "14'|11'"),
+            ("maxheight:right", "11'"),
+            ("maxlength:rv", "24'"),
             ("maxweightrating", "7 st"),
             ("maxaxleload", "5 st"),
             ("maxlength:motorhome", "24'"),
@@ -191,10 +193,25 @@ fn unmeasured_clearance_blocks_from_13_ft_6_in() {
 }
 
 #[test]
+fn height_bar_is_an_unmeasured_clearance_unless_it_has_a_height() {
+    let tags = [("barrier", "height_restrictor"), ("maxheight", "14'")];
+
+    assert_eq!(
+        find_severity(&tags[..1], &HEAVY_COACH, Forward),
+        Some(Blocking)
+    );
+    assert_eq!(find_severity(&tags, &HEAVY_COACH, Forward), Some(Passable));
+}
+
+#[test]
 fn path_is_drivable_only_when_opened_to_vehicles() {
     assert!(!is_drivable(&[
         ("highway", "path"),
         ("motor_vehicle", "no")
     ]));
     assert!(is_drivable(&[("highway", "path"), ("hgv", "yes")]));
+    assert!(is_drivable(&[
+        ("highway", "path"),
+        ("motor_vehicle:forward", "yes")
+    ]));
 }

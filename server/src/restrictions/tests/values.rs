@@ -96,6 +96,17 @@ fn reads_a_unitless_weight_too_large_for_tons_as_pounds() {
 }
 
 #[test]
+fn thousands_of_tons_are_unreadable() {
+    for text in ["7,500 t", "20000 st", "3500 tonnes"] {
+        let restriction = parse_value(Weight, text);
+        assert!(
+            matches!(restriction, Some(Restriction::Unreadable { .. })),
+            "{text}"
+        );
+    }
+}
+
+#[test]
 fn lowest_value_of_a_list_wins() {
     assert_spellings(
         Height,
