@@ -67,11 +67,12 @@ pub async fn get_place(
         .ok_or_else(|| {
             ApiError::not_found("place_not_found", "This place is no longer on the map.")
         })?;
+    let block = find_place_block(&stored.place, rig_size);
     let Place {
         summary, details, ..
     } = Arc::unwrap_or_clone(stored.place);
     Ok(Json(PlaceDetail {
-        block: find_place_block(&summary, rig_size),
+        block,
         summary,
         source: PlaceSource::Osm,
         town: details.town,

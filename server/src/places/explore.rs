@@ -10,7 +10,8 @@ use utoipa::{IntoParams, ToSchema};
 use super::overpass::{TileCoverage, request_nearest_tiles};
 use super::sphere::{SpherePoint, convert_miles_to_squared_chord, convert_squared_chord_to_miles};
 use super::{
-    Bounds, PlaceIndex, PlaceSummary, RigSize, StopBlock, find_place_block, round_to_decimals,
+    Bounds, Place, PlaceIndex, PlaceSummary, RigSize, StopBlock, find_place_block,
+    round_to_decimals,
 };
 use crate::auth::Session;
 use crate::geometry::{Coordinate, build_envelope};
@@ -113,17 +114,17 @@ pub async fn explore_places(
             |(chord, place), (other_chord, other)| {
                 chord
                     .total_cmp(other_chord)
-                    .then_with(|| place.id.cmp(&other.id))
+                    .then_with(|| place.summary.id.cmp(&other.summary.id))
             },
         )
         .skip(page_start)
-        .map(|(squared_chord, summary)| ExplorePlace {
-            summary: summary.clone(),
+        .map(|(squared_chord, place)| ExplorePlace {
+            summary: place.summary.clone(),
             distance_mi: round_to_decimals(
                 convert_squared_chord_to_miles(squared_chord),
                 DISTANCE_DECIMAL_COUNT,
             ),
-            block: find_place_block(summary, rig_size),
+            block: find_place_block(place, rig_size),
         })
         .collect();
     Ok(Json(ExplorePage {
@@ -135,7 +136,7 @@ pub async fn explore_places(
 }
 
 /// Returns each matching place with its squared chord from the center, in no order.
-fn find_matches<'a>(index: &'a PlaceIndex, query: &ExploreQuery) -> Vec<(f64, &'a PlaceSummary)> {
+fn find_matches<'a>(index: &'a PlaceIndex, query: &ExploreQuery) -> Vec<(f64, &'a Place)> {
     let center = SpherePoint::from(query.center());
     let max_squared_chord = convert_miles_to_squared_chord(query.radius_mi);
     index
@@ -143,12 +144,7 @@ fn find_matches<'a>(index: &'a PlaceIndex, query: &ExploreQuery) -> Vec<(f64, &'
         .find_latitude_band(query.bounds())
         .iter()
         .filter(|camp| (camp.is_free || !query.free) && (camp.has_hookups || !query.hookups))
-        .map(|camp| {
-            (
-                center.measure_squared_chord(camp.position),
-                &camp.place.summary,
-            )
-        })
+        .map(|camp| (center.measure_squared_chord(camp.position), &*camp.place))
         .filter(|&(squared_chord, _)| squared_chord <= max_squared_chord)
         .collect()
 }

@@ -3,8 +3,8 @@
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
-use super::PlaceSummary;
-use crate::restrictions::{Dimension, RestrictionSummary};
+use super::Place;
+use crate::restrictions::{Dimension, RestrictionKind, RestrictionSummary};
 use crate::rigs::{Rig, UnitSystem, check_height, check_length, check_weight, check_width};
 
 #[derive(Clone, Copy, Debug, PartialEq, Serialize, Deserialize, ToSchema)]
@@ -69,9 +69,20 @@ pub struct RigSize {
     #[garde(inner(custom(check_weight)))]
     #[param(minimum = 2000, maximum = 80000)]
     weight_lb: Option<f64>,
+    #[garde(skip)]
+    is_towing: Option<bool>,
 }
 
 impl RigSize {
+    fn is_subject_to(self, ban: RestrictionKind) -> bool {
+        self.is_towing == Some(ban == RestrictionKind::TrailerBan)
+    }
+
+    fn exceeds(self, dimension: Dimension, maximum: f64) -> bool {
+        self.measure(dimension)
+            .is_some_and(|actual| dimension.exceeds(actual, maximum))
+    }
+
     fn measure(self, dimension: Dimension) -> Option<f64> {
         match dimension {
             Dimension::Height => self.height_in,
@@ -90,25 +101,28 @@ impl From<&Rig> for RigSize {
             length_ft: Some(rig.length_ft),
             width_in: Some(rig.width_in),
             weight_lb: Some(rig.weight_lb),
+            is_towing: Some(rig.is_towing),
         }
     }
 }
 
 /// Returns the first of the place's own restrictions that `rig_size` breaks.
-pub fn find_place_block(place: &PlaceSummary, rig_size: RigSize) -> Option<StopBlock> {
-    let (dimension, maximum) = place.list_maximums().find(|&(dimension, maximum)| {
-        rig_size
-            .measure(dimension)
-            .is_some_and(|actual| dimension.exceeds(actual, maximum))
-    })?;
+pub fn find_place_block(place: &Place, rig_size: RigSize) -> Option<StopBlock> {
+    let ban = place.ban.filter(|&ban| rig_size.is_subject_to(ban));
+    let (kind, value) = place
+        .summary
+        .list_maximums()
+        .find(|&(dimension, maximum)| rig_size.exceeds(dimension, maximum))
+        .map(|(dimension, maximum)| (dimension.into(), Some(maximum)))
+        .or(ban.map(|ban| (ban, None)))?;
     Some(StopBlock {
         cause: StopBlockCause::PlaceRestriction,
         restriction: Some(RestrictionSummary {
-            kind: dimension.into(),
-            value: Some(maximum),
+            kind,
+            value,
             road_name: None,
-            lat: place.lat,
-            lon: place.lon,
+            lat: place.summary.lat,
+            lon: place.summary.lon,
         }),
     })
 }

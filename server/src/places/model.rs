@@ -5,7 +5,7 @@ use utoipa::ToSchema;
 
 use super::PlaceId;
 use crate::geometry::Coordinate;
-use crate::restrictions::Dimension;
+use crate::restrictions::{Dimension, RestrictionKind};
 use crate::rigs::FuelType;
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
@@ -159,6 +159,9 @@ pub struct Place {
     pub summary: PlaceSummary,
     pub details: PlaceDetails,
     pub(super) identity: PlaceIdentity,
+    /// `MotorhomeBan` or `TrailerBan`, for a camp that takes only the other kind of RV.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    pub(super) ban: Option<RestrictionKind>,
 }
 
 impl Place {

@@ -1,8 +1,12 @@
 //! The extra driving that a stop costs, and whether the rig can reach it at all.
 
+use std::ops::Range;
+
+use itertools::{Itertools, chain};
+
 use super::assembly::{JoinedLegs, join_legs};
 use super::maneuver::measure_duration_min;
-use super::planner::{PlanError, Planner};
+use super::planner::{Goal, PlanError, PlannedLeg, Planner};
 use super::refusal::RefusalCause;
 use super::store::StoredRoute;
 use super::valhalla::{Location, RoadFilter, RouterClient, RouterError};
@@ -25,59 +29,87 @@ pub struct PlannedDetour {
     pub geometry: String,
 }
 
-#[derive(Clone, Debug)]
-pub enum DetourOutcome {
-    Reachable(PlannedDetour),
-    /// With the restriction in the way, or `None` when no usable road leads to the stop.
-    Blocked(Option<RestrictionSummary>),
+/// A stop that a route passes at `route_mile`.
+#[derive(Clone, Copy, Debug)]
+pub struct DetourStop {
+    pub position: Coordinate,
+    pub route_mile: f64,
 }
 
-/// Plans an audited detour from `stored` to the stop that it passes at `route_mile`.
+/// The error is the restriction in the way, or `None` when no usable road leads to a stop.
+pub type DetourOutcome<T> = Result<T, Option<RestrictionSummary>>;
+
+/// Plans the audited detour from `stored` through `stop`.
 pub async fn plan_detour(
     router: &RouterClient,
     index: &RestrictionIndex,
     stored: &StoredRoute,
-    stop: Coordinate,
-    route_mile: f64,
-) -> Result<DetourOutcome, RouterError> {
-    // The window stays within one leg, so that the detour skips no waypoint.
+    stop: DetourStop,
+) -> Result<DetourOutcome<PlannedDetour>, RouterError> {
+    let planner = Planner::new(router, index, &stored.request, Goal::BestLegs);
+    let outcome = plan_detour_legs(&planner, stored, &[stop]).await?;
+    let window = find_window(stored, stop);
+    Ok(outcome.map(|legs| measure_detour(&join_legs(&legs), stored, window.start, window.end)))
+}
+
+/// Whether an audited path leads from `stored` through all of `stops`, in route order, and back.
+///
+/// # Panics
+/// If `stops` is empty.
+pub async fn check_access(
+    router: &RouterClient,
+    index: &RestrictionIndex,
+    stored: &StoredRoute,
+    stops: &[DetourStop],
+) -> Result<DetourOutcome<()>, RouterError> {
+    let planner = Planner::new(router, index, &stored.request, Goal::AnyLegalLegs);
+    Ok(plan_detour_legs(&planner, stored, stops).await?.map(drop))
+}
+
+async fn plan_detour_legs(
+    planner: &Planner<'_>,
+    stored: &StoredRoute,
+    stops: &[DetourStop],
+) -> Result<DetourOutcome<Vec<PlannedLeg>>, RouterError> {
+    let locations = chain!(
+        [locate_mile(stored, find_window(stored, stops[0]).start)],
+        stops
+            .iter()
+            .map(|stop| Location::new(stop.position, RoadFilter::AccessRoad)),
+        [locate_mile(
+            stored,
+            find_window(stored, stops[stops.len() - 1]).end
+        )],
+    )
+    .collect_vec();
+    match planner.plan_legs(&locations).await {
+        Ok(legs) => Ok(Ok(legs)),
+        Err(PlanError::Refused(refusal)) => Ok(Err(match refusal.cause {
+            RefusalCause::Restriction(restriction) => Some(restriction),
+            _ => None,
+        })),
+        Err(PlanError::Router(error)) => Err(error),
+    }
+}
+
+/// The route miles that a detour may replace. They lie within one leg, so that it skips no waypoint.
+fn find_window(stored: &StoredRoute, DetourStop { route_mile, .. }: DetourStop) -> Range<f64> {
     let legs = &stored.route.legs;
     let leg = legs
         .iter()
         .rfind(|leg| leg.start_route_mile < route_mile)
         .unwrap_or(&legs[0]);
-    let start_mile =
-        (route_mile - WINDOW_RADIUS_MI).clamp(leg.start_route_mile, leg.end_route_mile);
-    let end_mile = (route_mile + WINDOW_RADIUS_MI).clamp(start_mile, leg.end_route_mile);
-    let locate_mile = |mile: f64| {
-        let is_waypoint = mile == leg.start_route_mile || mile == leg.end_route_mile;
-        let heading_deg = (!is_waypoint).then(|| stored.line.heading_at(mile));
-        Location {
-            heading_deg,
-            ..Location::new(stored.line.point_at(mile), RoadFilter::Exact)
-        }
-    };
-    let locations = [
-        locate_mile(start_mile),
-        Location::new(stop, RoadFilter::AccessRoad),
-        locate_mile(end_mile),
-    ];
+    let clamp_to_leg = |mile: f64| mile.clamp(leg.start_route_mile, leg.end_route_mile);
+    clamp_to_leg(route_mile - WINDOW_RADIUS_MI)..clamp_to_leg(route_mile + WINDOW_RADIUS_MI)
+}
 
-    match Planner::new(router, index, &stored.request)
-        .plan_legs(&locations)
-        .await
-    {
-        Ok(legs) => Ok(DetourOutcome::Reachable(measure_detour(
-            &join_legs(&legs),
-            stored,
-            start_mile,
-            end_mile,
-        ))),
-        Err(PlanError::Refused(refusal)) => Ok(DetourOutcome::Blocked(match refusal.cause {
-            RefusalCause::Restriction(restriction) => Some(restriction),
-            _ => None,
-        })),
-        Err(PlanError::Router(error)) => Err(error),
+/// A waypoint has no heading, since a detour may leave or reach it in either direction.
+fn locate_mile(stored: &StoredRoute, mile: f64) -> Location {
+    let mut legs = stored.route.legs.iter();
+    let is_waypoint = legs.any(|leg| mile == leg.start_route_mile || mile == leg.end_route_mile);
+    Location {
+        heading_deg: (!is_waypoint).then(|| stored.line.heading_at(mile)),
+        ..Location::new(stored.line.point_at(mile), RoadFilter::Exact)
     }
 }
 

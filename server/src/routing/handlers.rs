@@ -13,7 +13,7 @@ use uuid::Uuid;
 
 use super::assembly::build_route;
 use super::check::deduplicate_restrictions;
-use super::planner::{PlanError, PlannedLeg, Planner};
+use super::planner::{Goal, PlanError, PlannedLeg, Planner};
 use super::request::{RouteRequest, RouteWaypoint};
 use super::route::Route;
 use super::store::StoredRoute;
@@ -74,7 +74,7 @@ async fn plan_legs(
     index: &RestrictionIndex,
     request: &RouteRequest,
 ) -> ApiResult<Vec<PlannedLeg>> {
-    Planner::new(&state.router, index, request)
+    Planner::new(&state.router, index, request, Goal::BestLegs)
         .plan_trip(&list_locations(request))
         .await
         .map_err(|error| match error {
@@ -127,7 +127,7 @@ async fn list_avoided_restrictions(
     OwnedRoute(stored): OwnedRoute,
 ) -> ApiResult<Json<AvoidedRestrictionList>> {
     let index = require_index(&state).await?;
-    let planner = Planner::new(&state.router, &index, &stored.request);
+    let planner = Planner::new(&state.router, &index, &stored.request, Goal::BestLegs);
     let broken_restrictions = planner
         .list_broken_restrictions(&list_locations(&stored.request))
         .await?;

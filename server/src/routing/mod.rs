@@ -14,7 +14,7 @@ mod turns;
 mod valhalla;
 mod warnings;
 
-pub use detour::{DetourOutcome, PlannedDetour, plan_detour};
+pub use detour::{DetourStop, PlannedDetour, check_access, plan_detour};
 pub use handlers::build_router;
 pub use request::{AvoidedRoad, MAX_AVOIDED_ROAD_COUNT, MAX_TRIP_DISTANCE_MI, MAX_WAYPOINT_COUNT};
 pub use store::{RouteStore, StoredRoute};

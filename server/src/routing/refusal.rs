@@ -16,6 +16,8 @@ pub enum RefusalCause {
     NoRoadAtEitherEnd,
     NoAccessRoad,
     NoConnection,
+    /// Only a request that ignores restrictions has a path, yet the rig meets its weight restrictions.
+    MisreadWeight,
     LegTooLong,
 }
 
@@ -60,7 +62,7 @@ impl Refusal {
                 "no_legal_route",
                 format!("We found no open road into {destination}. Choose another place."),
             ),
-            RefusalCause::NoConnection => (
+            RefusalCause::NoConnection | RefusalCause::MisreadWeight => (
                 "no_legal_route",
                 format!("We found no route {leg} that your rig can drive."),
             ),

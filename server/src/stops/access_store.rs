@@ -47,6 +47,8 @@ pub async fn read_access_results(pool: &PgPool, route_id: Uuid) -> anyhow::Resul
 }
 
 /// Stores `results`, and tells the route's owner if any is new. Does nothing for a deleted route.
+///
+/// A later import's result replaces a stored one. Within one import, only a block replaces a fit.
 pub async fn store_access_results(
     pool: &PgPool,
     route_id: Uuid,
@@ -71,7 +73,8 @@ pub async fn store_access_results(
              order by place_id, route_centimile
              on conflict (route_id, place_id, route_centimile) do update
              set map_import_id = excluded.map_import_id, block = excluded.block
-             where stop_access.map_import_id < excluded.map_import_id
+             where (stop_access.map_import_id, stop_access.block is not null)
+                 < (excluded.map_import_id, excluded.block is not null)
              returning route_id
          )
          select account_id from routes where id in (select route_id from stored)",

@@ -2,11 +2,13 @@
 
 use std::sync::Arc;
 
+use anyhow::Context;
 use axum::Json;
 use axum::extract::State;
 use garde::Validate;
 use serde::{Deserialize, Serialize, Serializer};
 use sqlx::PgPool;
+use tokio::task::spawn_blocking;
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
@@ -18,10 +20,11 @@ use crate::auth::Session;
 use crate::http::{ApiResult, ValidQuery};
 use crate::jobs::{enqueue_jobs, has_failed_jobs};
 use crate::places::{
-    Place, PlaceSummary, StopBlock, StopCategory, TileCoverage, request_route_tiles,
+    Bounds, Place, PlaceSummary, StopBlock, StopCategory, TileCoverage, request_route_tiles,
     round_to_decimals,
 };
 use crate::rigs::UnitSystem;
+use crate::routing::StoredRoute;
 use crate::state::AppState;
 
 const OFF_ROUTE_DECIMAL_COUNT: i32 = 3;
@@ -108,25 +111,21 @@ pub async fn list_stops(
     session: Session,
     ValidQuery(query): ValidQuery<StopQuery>,
 ) -> ApiResult<Json<StopList>> {
-    let route = state
-        .routes
-        .find_owned(session.account_id, query.route_id)
-        .await?;
-    let search = StopSearch::load(&state, &route).await?;
-    let corridor = Corridor::new(&route.line, query.category);
-    let coverage =
-        request_route_tiles(&state, &search.places, route.id, corridor.section_bounds()).await?;
-
-    let units = route.request.rig.units;
-    let mut stops = Vec::new();
-    let mut has_unchecked_stops = false;
-    for (candidate, fit) in search.find_stops(&corridor) {
-        match fit {
-            Fit::Fits => stops.push(Stop::new(candidate, None, units)),
-            Fit::Blocked(block) => stops.push(Stop::new(candidate, Some(block), units)),
-            Fit::NeedsAccessCheck => has_unchecked_stops = true,
-        }
-    }
+    let (route, search) = tokio::join!(
+        state.routes.find_owned(session.account_id, query.route_id),
+        StopSearch::load(&state, query.route_id),
+    );
+    let (route, search) = (route?, search?);
+    let places = search.places.clone();
+    // A long route takes milliseconds, for which an async worker would delay the other list.
+    let CorridorStops {
+        stops,
+        has_unchecked_stops,
+        section_bounds,
+    } = spawn_blocking(move || search_corridor(&search, &route, query.category))
+        .await
+        .context("corridor search failed")?;
+    let coverage = request_route_tiles(&state, &places, query.route_id, &section_bounds).await?;
     let access_reason = if has_unchecked_stops {
         Some(request_access_check(&state.pool, &query).await?)
     } else {
@@ -142,6 +141,35 @@ pub async fn list_stops(
         is_complete: incomplete_reason.is_none(),
         incomplete_reason,
     }))
+}
+
+struct CorridorStops {
+    stops: Vec<Stop>,
+    has_unchecked_stops: bool,
+    section_bounds: Vec<Bounds>,
+}
+
+fn search_corridor(
+    search: &StopSearch,
+    route: &StoredRoute,
+    category: StopCategory,
+) -> CorridorStops {
+    let corridor = Corridor::new(&route.line, category);
+    let units = route.request.rig.units;
+    let mut stops = Vec::new();
+    let mut has_unchecked_stops = false;
+    for (candidate, fit) in search.find_stops(&corridor, &route.request.rig) {
+        match fit {
+            Fit::Fits => stops.push(Stop::new(candidate, None, units)),
+            Fit::Blocked(block) => stops.push(Stop::new(candidate, Some(block), units)),
+            Fit::NeedsAccessCheck => has_unchecked_stops = true,
+        }
+    }
+    CorridorStops {
+        stops,
+        has_unchecked_stops,
+        section_bounds: corridor.section_bounds().to_vec(),
+    }
 }
 
 async fn request_access_check(pool: &PgPool, query: &StopQuery) -> sqlx::Result<IncompleteReason> {

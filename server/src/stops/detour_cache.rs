@@ -1,4 +1,4 @@
-//! Detours that this replica has planned. An access check is a detour too, so both share them.
+//! Detours that this replica has planned.
 
 use std::sync::Arc;
 use std::time::Duration;
@@ -9,7 +9,7 @@ use uuid::Uuid;
 use super::corridor::{Candidate, CandidateKey};
 use crate::places::StopBlock;
 use crate::restrictions::RestrictionIndex;
-use crate::routing::{DetourOutcome, PlannedDetour, RouterError, StoredRoute, plan_detour};
+use crate::routing::{PlannedDetour, RouterError, StoredRoute, plan_detour};
 use crate::state::AppState;
 
 /// Detours that one request or job has the router plan at once.
@@ -67,12 +67,12 @@ pub async fn find_stop_access(
         map_import_id: restrictions.import_id,
         candidate_key: candidate.key(),
     };
-    let (stop, route_mile) = (candidate.place.coordinate(), candidate.pass.route_mile);
     let plan = async {
+        let stop = candidate.to_detour_stop();
         Ok(
-            match plan_detour(&state.router, restrictions, route, stop, route_mile).await? {
-                DetourOutcome::Reachable(detour) => StopAccess::Reachable(Arc::new(detour)),
-                DetourOutcome::Blocked(restriction) => {
+            match plan_detour(&state.router, restrictions, route, stop).await? {
+                Ok(detour) => StopAccess::Reachable(Arc::new(detour)),
+                Err(restriction) => {
                     StopAccess::Blocked(StopBlock::from_access_restriction(restriction))
                 }
             },

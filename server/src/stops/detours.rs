@@ -186,7 +186,7 @@ async fn plan_detours(
 ) -> Vec<(Candidate, StopAccess)> {
     let results: Vec<_> = stream::iter(candidates.into_iter().enumerate())
         .map(|(index, candidate)| async move {
-            let access = match find_place_block(&candidate.place.summary, (&route.request.rig).into()) {
+            let access = match find_place_block(&candidate.place, (&route.request.rig).into()) {
                 Some(block) => StopAccess::Blocked(block),
                 None => find_stop_access(state, restrictions, route, &candidate)
                     .await

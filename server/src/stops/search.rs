@@ -3,13 +3,13 @@
 use std::sync::Arc;
 
 use anyhow::Context;
+use uuid::Uuid;
 
 use super::access_store::{AccessResults, read_access_results};
 use super::corridor::{Candidate, Corridor};
 use crate::places::{PlaceIndex, StopBlock, find_place_block};
 use crate::restrictions::RestrictionIndex;
 use crate::rigs::Rig;
-use crate::routing::StoredRoute;
 use crate::state::AppState;
 
 /// A restriction within a stop's off-route distance plus this margin may be on the way to it.
@@ -29,37 +29,39 @@ pub struct StopSearch {
     pub places: Arc<PlaceIndex>,
     pub restrictions: Arc<RestrictionIndex>,
     access_results: AccessResults,
-    rig: Rig,
 }
 
 impl StopSearch {
-    pub async fn load(state: &AppState, route: &StoredRoute) -> anyhow::Result<Self> {
+    pub async fn load(state: &AppState, route_id: Uuid) -> anyhow::Result<Self> {
         let (places, restrictions, access_results) = tokio::try_join!(
             state.places.load_index(),
             load_restrictions(state),
-            read_access_results(&state.pool, route.id),
+            read_access_results(&state.pool, route_id),
         )?;
         Ok(Self {
             places,
             restrictions,
             access_results,
-            rig: route.request.rig,
         })
     }
 
     /// Lists the stops of `corridor` in route order.
-    pub fn find_stops(&self, corridor: &Corridor) -> impl Iterator<Item = (Candidate, Fit)> {
+    pub fn find_stops(
+        &self,
+        corridor: &Corridor,
+        rig: &Rig,
+    ) -> impl Iterator<Item = (Candidate, Fit)> {
         corridor
             .find_candidates(&self.places)
             .into_iter()
             .map(|candidate| {
-                let fit = self.assess_fit(&candidate);
+                let fit = self.assess_fit(&candidate, rig);
                 (candidate, fit)
             })
     }
 
-    fn assess_fit(&self, candidate: &Candidate) -> Fit {
-        if let Some(block) = find_place_block(&candidate.place.summary, (&self.rig).into()) {
+    fn assess_fit(&self, candidate: &Candidate, rig: &Rig) -> Fit {
+        if let Some(block) = find_place_block(&candidate.place, rig.into()) {
             return Fit::Blocked(block);
         }
         if let Some(result) = self.access_results.get(&candidate.key())
@@ -67,19 +69,19 @@ impl StopSearch {
         {
             return result.block.clone().map_or(Fit::Fits, Fit::Blocked);
         }
-        if self.needs_access_check(candidate) {
+        if self.needs_access_check(candidate, rig) {
             Fit::NeedsAccessCheck
         } else {
             Fit::Fits
         }
     }
 
-    fn needs_access_check(&self, Candidate { place, pass }: &Candidate) -> bool {
+    fn needs_access_check(&self, Candidate { place, pass }: &Candidate, rig: &Rig) -> bool {
         let center = place.coordinate();
         let restriction_radius_mi = pass.off_route_mi + ACCESS_CHECK_MARGIN_MI;
         let closed_road_radius_mi = pass.off_route_mi + CLOSED_ROAD_MARGIN_MI;
         let restrictions = &self.restrictions;
-        restrictions.has_blocking_restriction_within(&self.rig, center, restriction_radius_mi)
+        restrictions.has_blocking_restriction_within(rig, center, restriction_radius_mi)
             || restrictions.has_closed_road_within(center, closed_road_radius_mi)
     }
 }

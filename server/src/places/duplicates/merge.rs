@@ -14,6 +14,7 @@ pub fn is_alternative_fuel_only(place: &Place) -> bool {
 pub fn merge_attributes(place: &mut Place, duplicate: &Place) {
     merge_names(place, duplicate);
     merge_unavailable_fuel_types(place, duplicate);
+    place.ban = place.ban.or(duplicate.ban);
     let (summary, other) = (&mut place.summary, &duplicate.summary);
     if other.kind == PlaceKind::RvPark {
         summary.kind = PlaceKind::RvPark;

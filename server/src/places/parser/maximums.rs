@@ -5,9 +5,12 @@ use crate::places::round_to_decimals;
 use crate::restrictions::{Dimension, parse_maximum};
 
 /// Key suffixes under which a restriction still applies to an RV.
-const KEY_SUFFIXES: [&str; 6] = [
+const KEY_SUFFIXES: [&str; 9] = [
     "",
     ":physical",
+    ":legal",
+    ":hgv",
+    ":trailer",
     ":motorhome",
     ":caravan",
     ":caravans",

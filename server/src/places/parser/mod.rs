@@ -74,6 +74,7 @@ pub fn parse_place(id: PlaceId, coordinate: Coordinate, tags: &[(&str, &str)]) -
         summary,
         details,
         identity,
+        ban: usability::find_ban(tags),
     };
     let has_restriction = place.summary.list_maximums().next().is_some();
     (has_restriction || !place.is_unnamed_station()).then_some(place)

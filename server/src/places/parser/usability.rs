@@ -7,6 +7,7 @@ use super::feature::Feature;
 use super::name::{NamePattern, compile_name_pattern, has_rv_name};
 use super::tags::Tags;
 use crate::places::model::{NameQuality, PlaceCaveat, PlaceIdentity};
+use crate::restrictions::RestrictionKind;
 
 const CLOSED_ACCESS_VALUES: [&str; 13] = [
     "private",
@@ -128,6 +129,16 @@ fn is_tagged_for_rvs(tags: Tags) -> bool {
 
 fn bans_motor_vehicles(tags: Tags) -> bool {
     tags.is_no("motor_vehicle") || tags.is_no("motorcar")
+}
+
+/// The ban of a place that takes only one kind of RV.
+pub fn find_ban(tags: Tags) -> Option<RestrictionKind> {
+    [
+        ("motorhome", RestrictionKind::MotorhomeBan),
+        ("caravans", RestrictionKind::TrailerBan),
+    ]
+    .into_iter()
+    .find_map(|(key, ban)| tags.is_no(key).then_some(ban))
 }
 
 /// Returns a doubt about a usable place that is too weak to omit it.

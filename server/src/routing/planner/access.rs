@@ -2,8 +2,9 @@
 
 use super::search::LegRequest;
 use super::{LegResult, PlanError, PlannedLeg, Planner};
+use crate::geometry::Coordinate;
 use crate::routing::refusal::RefusalCause;
-use crate::routing::valhalla::{Location, NearbyRoad, Path, RoadFilter, RoadKind};
+use crate::routing::valhalla::{Location, NearbyRoad, Path, RoadFilter, RoadKind, RouterError};
 use crate::units::METERS_PER_MILE;
 
 /// A leg reaches a place when it ends at most this much farther from it than its access road.
@@ -32,11 +33,8 @@ impl Planner<'_> {
             return result;
         }
 
-        let roads = self
-            .router
-            .locate_roads(self.rig, &[place], SEARCH_RADIUS_M)
-            .await?
-            .remove(0);
+        let gap_m = result.as_ref().map_or(f64::INFINITY, measure_gap_m);
+        let roads = self.locate_candidate_roads(place, gap_m).await?;
         let access_road =
             choose_access_road(&roads).ok_or(PlanError::Refused(RefusalCause::NoAccessRoad))?;
         // The router does not list closed roads, so its nearest road may not be the place's own.
@@ -77,6 +75,29 @@ impl Planner<'_> {
         }
         let cause = self.explain_missing_access(request, max_gap_m).await?;
         Err(PlanError::Refused(cause))
+    }
+
+    /// The roads that may serve `place`, nearest first. A town has hundreds within the full radius,
+    /// so the search stops at the leg's end, `gap_m` away, if that finds an ordinary road.
+    async fn locate_candidate_roads(
+        &self,
+        place: Coordinate,
+        gap_m: f64,
+    ) -> Result<Vec<NearbyRoad>, RouterError> {
+        let mut radius_m = SEARCH_RADIUS_M.min((gap_m + NODE_SNAP_TOLERANCE_M).ceil() as u32);
+        loop {
+            let roads = self
+                .router
+                .locate_roads(self.rig, &[place], radius_m)
+                .await?
+                .remove(0);
+            if radius_m == SEARCH_RADIUS_M
+                || roads.iter().any(|road| road.kind == RoadKind::Ordinary)
+            {
+                return Ok(roads);
+            }
+            radius_m = SEARCH_RADIUS_M;
+        }
     }
 }
 

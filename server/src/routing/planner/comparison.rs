@@ -6,7 +6,7 @@ use super::exclusions::find_likeliest_obstacle;
 use super::search::LegRequest;
 use super::{Planner, apply_timeout};
 use crate::geometry::RouteLine;
-use crate::restrictions::{Hit, RestrictionSummary, Severity};
+use crate::restrictions::{Dimension, Hit, Restriction, RestrictionSummary, Severity};
 use crate::routing::refusal::RefusalCause;
 use crate::routing::valhalla::{Location, Profile, RouterError};
 
@@ -15,6 +15,8 @@ const MAX_CONCURRENT_REQUEST_COUNT: usize = 4;
 struct Comparison {
     line: RouteLine,
     blocking_hits: Vec<Hit>,
+    /// Blocking or not.
+    has_weight_restriction: bool,
 }
 
 impl Planner<'_> {
@@ -50,15 +52,18 @@ impl Planner<'_> {
         ) {
             return Ok(cause);
         }
-        if let Some(Comparison {
-            line,
-            blocking_hits,
-        }) = self
+        if let Some(comparison) = self
             .compare_leg(request.origin, request.destination)
             .await?
-            && let Some(hit) = find_likeliest_obstacle(&line, blocking_hits.iter())
         {
-            return Ok(RefusalCause::Restriction(hit.summarize()));
+            if let Some(hit) =
+                find_likeliest_obstacle(&comparison.line, comparison.blocking_hits.iter())
+            {
+                return Ok(RefusalCause::Restriction(hit.summarize()));
+            }
+            if comparison.has_weight_restriction {
+                return Ok(RefusalCause::MisreadWeight);
+            }
         }
         Ok(match cause {
             RefusalCause::NoRoadAtEitherEnd => {
@@ -76,14 +81,18 @@ impl Planner<'_> {
         max_gap_m: f64,
     ) -> Result<RefusalCause, RouterError> {
         let place = request.destination.position;
-        let last_hit = self
+        let Some(comparison) = self
             .compare_leg(request.origin, request.destination)
             .await?
             .filter(|comparison| comparison.line.end().distance_m(place) <= max_gap_m)
-            .and_then(|mut comparison| comparison.blocking_hits.pop());
-        Ok(last_hit.map_or(RefusalCause::NoAccessRoad, |hit| {
-            RefusalCause::Restriction(hit.summarize())
-        }))
+        else {
+            return Ok(RefusalCause::NoAccessRoad);
+        };
+        Ok(match comparison.blocking_hits.last() {
+            Some(hit) => RefusalCause::Restriction(hit.summarize()),
+            None if comparison.has_weight_restriction => RefusalCause::MisreadWeight,
+            None => RefusalCause::NoAccessRoad,
+        })
     }
 
     async fn find_roadless_end(&self, request: LegRequest) -> Option<RefusalCause> {
@@ -110,11 +119,21 @@ impl Planner<'_> {
             .await?;
         Ok(result.ok().map(|mut paths| {
             let line = paths.remove(0).line;
-            let mut blocking_hits = self.index.audit_line(&line, self.rig);
-            blocking_hits.retain(|hit| hit.severity == Severity::Blocking);
+            let mut hits = self.index.audit_line(&line, self.rig);
+            let has_weight_restriction = hits.iter().any(|hit| {
+                matches!(
+                    hit.restriction,
+                    Restriction::Maximum {
+                        dimension: Dimension::Weight | Dimension::AxleLoad,
+                        ..
+                    }
+                )
+            });
+            hits.retain(|hit| hit.severity == Severity::Blocking);
             Comparison {
                 line,
-                blocking_hits,
+                blocking_hits: hits,
+                has_weight_restriction,
             }
         }))
     }

@@ -2,7 +2,7 @@
 
 use super::search::LegRequest;
 use super::surface::NEGLIGIBLE_UNPAVED_MI;
-use super::{LegResult, PlanError, PlannedLeg, Planner};
+use super::{Goal, LegResult, PlanError, PlannedLeg, Planner};
 use crate::geometry::measure_turn_deg;
 use crate::routing::turns::find_reversals;
 use crate::routing::valhalla::{Location, Path, RoadFilter, RouterError};
@@ -59,13 +59,14 @@ impl Planner<'_> {
             ..request
         };
         match onward_result {
-            Ok(onward_leg) if is_improvable(&onward_leg) => match self
-                .find_best_leg(turning_request, None)
-                .await
-            {
-                Ok(turning_leg) if is_clearly_better(&turning_leg, &onward_leg) => Ok(turning_leg),
-                _ => Ok(onward_leg),
-            },
+            Ok(onward_leg) if self.goal == Goal::BestLegs && is_improvable(&onward_leg) => {
+                match self.find_best_leg(turning_request, None).await {
+                    Ok(turning_leg) if is_clearly_better(&turning_leg, &onward_leg) => {
+                        Ok(turning_leg)
+                    }
+                    _ => Ok(onward_leg),
+                }
+            }
             Err(PlanError::Refused(_)) => self.find_best_leg(turning_request, None).await,
             result => result,
         }

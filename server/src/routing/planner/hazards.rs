@@ -1,7 +1,7 @@
 //! Bypasses fords, rough roads and truck bans where it can. The driver is warned of the rest.
 
 use super::search::{LegRequest, LegSearch};
-use super::{LegResult, PlanError, PlannedLeg, Planner};
+use super::{Goal, LegResult, PlanError, PlannedLeg, Planner};
 use crate::restrictions::{Hit, Restriction, is_heavy};
 use crate::routing::valhalla::{Path, Profile};
 
@@ -20,26 +20,24 @@ impl Planner<'_> {
         draft: Option<Path>,
     ) -> LegResult {
         let mut search = LegSearch::new(self, request, profile);
-        let leg = search.find_legal_leg(draft).await?;
-        if !search.profile().allows_truck_bans && self.stops_at_truck_ban(request, &leg) {
-            let mut relaxed_search =
-                LegSearch::new(self, request, search.profile().allow_truck_bans());
+        let mut leg = search.find_legal_leg(draft).await?;
+        if !leg.profile.allows_truck_bans && self.stops_at_truck_ban(request, &leg) {
+            let mut relaxed_search = LegSearch::new(self, request, leg.profile.allow_truck_bans());
             match relaxed_search.find_legal_leg(None).await {
                 Err(PlanError::Refused(_)) => {}
-                result => return bypass_hazards(relaxed_search, result?).await,
+                result => (search, leg) = (relaxed_search, result?),
             }
         }
-        bypass_hazards(search, leg).await
+        match self.goal {
+            Goal::BestLegs => bypass_hazards(search, leg).await,
+            Goal::AnyLegalLegs => Ok(leg),
+        }
     }
 
     fn stops_at_truck_ban(&self, request: LegRequest, leg: &PlannedLeg) -> bool {
-        let ends = [
-            (request.origin, leg.path.line.start()),
-            (request.destination, leg.path.line.end()),
-        ];
         is_heavy(self.rig)
-            && ends.into_iter().any(|(location, end)| {
-                let radius_m = location.position.distance_m(end) - MIN_TRUCK_BAN_GAIN_M;
+            && request.measure_gaps_m(&leg.path).any(|(location, gap_m)| {
+                let radius_m = gap_m - MIN_TRUCK_BAN_GAIN_M;
                 radius_m > 0.0 && self.index.has_truck_ban_within(location.position, radius_m)
             })
     }

@@ -20,18 +20,30 @@ use anyhow::anyhow;
 
 use super::refusal::{Refusal, RefusalCause};
 use super::request::{AvoidedRoad, RouteRequest};
-use super::valhalla::{Path, RouterClient, RouterError};
+use super::valhalla::{Path, Profile, RouterClient, RouterError};
 use crate::restrictions::{Hit, RestrictionIndex, RestrictionSummary, Severity};
 use crate::rigs::Rig;
 
 /// Covers all router requests of one plan. The app gives up after 10 s.
 const PLAN_TIMEOUT: Duration = Duration::from_secs(8);
 
+#[derive(Clone, Copy, PartialEq)]
+pub enum Goal {
+    /// The legs that a driver should take.
+    BestLegs,
+    /// Proof that legal legs exist. It skips every request that could only improve a legal leg.
+    AnyLegalLegs,
+}
+
+#[derive(Clone, Copy)]
 pub struct Planner<'a> {
     router: &'a RouterClient,
     index: &'a RestrictionIndex,
     rig: &'a Rig,
     avoided_roads: &'a [AvoidedRoad],
+    goal: Goal,
+    /// The profile of each leg's first request.
+    initial_profile: Profile,
 }
 
 impl<'a> Planner<'a> {
@@ -39,12 +51,18 @@ impl<'a> Planner<'a> {
         router: &'a RouterClient,
         index: &'a RestrictionIndex,
         request: &'a RouteRequest,
+        goal: Goal,
     ) -> Self {
         Self {
             router,
             index,
             rig: &request.rig,
             avoided_roads: &request.avoided_roads,
+            goal,
+            initial_profile: match goal {
+                Goal::BestLegs => Profile::STRICT,
+                Goal::AnyLegalLegs => Profile::STRICT.allow_unpaved(),
+            },
         }
     }
 }
@@ -56,6 +74,8 @@ pub struct PlannedLeg {
     /// The restrictions along the path. None of them is blocking.
     pub hits: Vec<Hit>,
     pub avoided_restrictions: Vec<RestrictionSummary>,
+    /// The profile that the path was requested with.
+    profile: Profile,
 }
 
 impl PlannedLeg {

@@ -13,6 +13,7 @@ const MAX_EXCLUSION_COUNT: usize = 50;
 /// An end point that no legal path reaches may move this far to another road.
 const END_POINT_RADIUS_M: u32 = 100;
 const END_POINT_RADIUS_MI: f64 = END_POINT_RADIUS_M as f64 / METERS_PER_MILE;
+const EXACT_END_POINT_TOLERANCE_M: f64 = 5.0;
 
 #[derive(Clone, Copy, Debug)]
 pub struct LegRequest {
@@ -20,6 +21,26 @@ pub struct LegRequest {
     pub destination: Location,
     /// The rig halts at the origin, so it could turn around there.
     pub starts_at_stop: bool,
+}
+
+impl LegRequest {
+    /// Whether `path` ends at each exact end point. The router moves one whose road the profile
+    /// bans, and the road between the two points would go unaudited.
+    fn is_connected_to(&self, path: &Path) -> bool {
+        self.measure_gaps_m(path).all(|(location, gap_m)| {
+            location.road_filter != RoadFilter::Exact || gap_m <= EXACT_END_POINT_TOLERANCE_M
+        })
+    }
+
+    /// The origin and the destination, each with its distance from that end of `path`.
+    pub fn measure_gaps_m(&self, path: &Path) -> impl Iterator<Item = (Location, f64)> {
+        [
+            (self.origin, path.line.start()),
+            (self.destination, path.line.end()),
+        ]
+        .into_iter()
+        .map(|(location, end)| (location, location.position.distance_m(end)))
+    }
 }
 
 /// The state of the search for one leg. A clone can try an exclusion without committing to it.
@@ -52,17 +73,13 @@ impl<'a> LegSearch<'a> {
         }
     }
 
-    pub fn profile(&self) -> Profile {
-        self.profile
-    }
-
     /// The only source of `PlannedLeg`s. `draft` stands in for the first request.
     pub async fn find_legal_leg(&mut self, mut draft: Option<Path>) -> LegResult {
         // Each avoided road may come up only on the way around the previous one.
         for _ in 0..MAX_ROUND_COUNT + self.planner.avoided_roads.len() {
             let path = match draft.take() {
-                Some(path) => path,
-                None => self.request_path().await?,
+                Some(path) if self.request.is_connected_to(&path) => path,
+                _ => self.request_path().await?,
             };
             let hits = self.planner.index.audit_line(&path.line, self.planner.rig);
             let blocking_hits: Vec<&Hit> = hits
@@ -75,6 +92,7 @@ impl<'a> LegSearch<'a> {
                     path,
                     hits,
                     avoided_restrictions: self.avoided_restrictions.clone(),
+                    profile: self.profile,
                 });
             }
             for hit in &blocking_hits {
@@ -140,7 +158,10 @@ impl<'a> LegSearch<'a> {
                 .request_paths(rig, self.profile, &locations, &self.exclusions)
                 .await?
             {
-                Ok(mut paths) => return Ok(paths.remove(0)),
+                Ok(mut paths) if self.request.is_connected_to(&paths[0]) => {
+                    return Ok(paths.remove(0));
+                }
+                Ok(_) => NoPath::NotFound,
                 Err(reason) => reason,
             };
             match (reason, self.profile.relax(rig)) {

@@ -9,7 +9,7 @@ use itertools::Itertools;
 use super::search::LegRequest;
 use super::{LegResult, PlannedLeg, Planner};
 use crate::geometry::{RouteLine, merge_stretches};
-use crate::routing::valhalla::{Path, Profile};
+use crate::routing::valhalla::Path;
 
 /// The driver is warned either way, so the measurement may not delay the route for long.
 const MEASUREMENT_TIMEOUT: Duration = Duration::from_millis(800);
@@ -27,11 +27,12 @@ impl Planner<'_> {
         draft: Option<Path>,
     ) -> LegResult {
         let strict_leg = self
-            .find_safest_leg(request, Profile::STRICT, draft)
+            .find_safest_leg(request, self.initial_profile, draft)
             .await?;
-        if strict_leg.path.unpaved_mi() > NEGLIGIBLE_UNPAVED_MI
+        if !strict_leg.profile.allows_unpaved
+            && strict_leg.path.unpaved_mi() > NEGLIGIBLE_UNPAVED_MI
             && let Ok(direct_leg) = self
-                .find_safest_leg(request, Profile::STRICT.allow_unpaved(), None)
+                .find_safest_leg(request, self.initial_profile.allow_unpaved(), None)
                 .await
             && direct_leg.path.line.length_mi() < strict_leg.path.line.length_mi()
             && direct_leg.hazards().count() <= strict_leg.hazards().count()

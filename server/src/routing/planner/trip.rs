@@ -1,9 +1,10 @@
 //! Plans the legs of a trip in order, each from where the previous one arrives.
 
 use super::search::LegRequest;
-use super::{PlanError, PlannedLeg, Planner, apply_timeout};
-use crate::routing::refusal::Refusal;
-use crate::routing::valhalla::{Location, Path, Profile, RouterError};
+use super::{LegResult, PlanError, PlannedLeg, Planner, apply_timeout};
+use crate::restrictions::Restriction;
+use crate::routing::refusal::{Refusal, RefusalCause};
+use crate::routing::valhalla::{Location, Path, RouterError};
 
 /// Valhalla's default limit on the locations of one request.
 const MAX_BATCH_LOCATION_COUNT: usize = 20;
@@ -49,16 +50,39 @@ impl Planner<'_> {
                 .next()
                 .filter(|draft| draft.origin == origin)
                 .map(|draft| draft.path);
-            match self.reach_destination(request, draft).await {
+            match self.plan_leg(request, draft).await {
                 Ok(leg) => legs.push(leg),
                 Err(PlanError::Router(error)) => return Err(error.into()),
                 Err(PlanError::Refused(cause)) => {
-                    let cause = self.explain_refusal(request, cause).await?;
                     return Err(PlanError::Refused(Refusal { leg_index, cause }));
                 }
             }
         }
         Ok(legs)
+    }
+
+    async fn plan_leg(&self, request: LegRequest, draft: Option<Path>) -> LegResult {
+        match self.reach_destination(request, draft).await {
+            Err(PlanError::Refused(cause)) => match self.explain_refusal(request, cause).await? {
+                RefusalCause::MisreadWeight => self.pass_misread_weight(request).await,
+                cause => Err(PlanError::Refused(cause)),
+            },
+            result => result,
+        }
+    }
+
+    /// Leaves the rig's exact weight to the audit, and so refuses a leg with an unreadable value.
+    async fn pass_misread_weight(&self, request: LegRequest) -> LegResult {
+        let planner = Self {
+            initial_profile: self.initial_profile.round_weights_down(),
+            ..*self
+        };
+        let leg = planner.reach_destination(request, None).await?;
+        let mut restrictions = leg.hits.iter().map(|hit| &hit.restriction);
+        if restrictions.any(|restriction| matches!(restriction, Restriction::Unreadable { .. })) {
+            return Err(PlanError::Refused(RefusalCause::NoConnection));
+        }
+        Ok(leg)
     }
 
     /// Requests many legs at once, and stops at the first batch that has no path.
@@ -73,7 +97,7 @@ impl Planner<'_> {
             let batch = build_batch(origin, &destinations[drafts.len()..]);
             let Ok(paths) = self
                 .router
-                .request_paths(self.rig, Profile::STRICT, &batch, &[])
+                .request_paths(self.rig, self.initial_profile, &batch, &[])
                 .await?
             else {
                 break;

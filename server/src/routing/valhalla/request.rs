@@ -5,7 +5,7 @@ use serde_json::{Value, json};
 use crate::geometry::Coordinate;
 use crate::restrictions::{Dimension, count_axles, is_heavy};
 use crate::rigs::Rig;
-use crate::units::{INCHES_PER_FOOT, METERS_PER_INCH, POUNDS_PER_SHORT_TON};
+use crate::units::{INCHES_PER_FOOT, KILOGRAMS_PER_POUND, METERS_PER_INCH, POUNDS_PER_SHORT_TON};
 
 const SEARCH_CUTOFF_M: u32 = 1600;
 /// Scales the A* heuristic. At the default, routes leave the motorway at many exits.
@@ -70,12 +70,14 @@ impl Location {
     }
 }
 
-/// Which undesirable roads a request may use. No profile changes the rig's dimensions.
+/// Which roads a request may use. The audit holds the path of any profile to the rig's dimensions.
 #[derive(Clone, Copy, Debug, PartialEq, Eq)]
 pub struct Profile {
     pub allows_unpaved: bool,
     /// Concerns heavy rigs only: a light rig may always use a road that is closed to trucks.
     pub allows_truck_bans: bool,
+    /// Sends whole tonnes, as the router reads `7,5 t` as 7 and `6804 kg` as 6.8 short tons.
+    rounds_weights_down: bool,
     ignores_restrictions: bool,
 }
 
@@ -83,12 +85,14 @@ impl Profile {
     pub const STRICT: Self = Self {
         allows_unpaved: false,
         allows_truck_bans: false,
+        rounds_weights_down: false,
         ignores_restrictions: false,
     };
     /// For finding out what is in the way. Its paths are never returned to a driver.
     pub const COMPARISON: Self = Self {
         allows_unpaved: true,
         allows_truck_bans: true,
+        rounds_weights_down: false,
         ignores_restrictions: true,
     };
 
@@ -102,6 +106,13 @@ impl Profile {
     pub fn allow_truck_bans(self) -> Self {
         Self {
             allows_truck_bans: true,
+            ..self
+        }
+    }
+
+    pub fn round_weights_down(self) -> Self {
+        Self {
+            rounds_weights_down: true,
             ..self
         }
     }
@@ -170,9 +181,8 @@ fn build_truck_options(rig: &Rig, profile: Profile) -> Value {
         "height": convert_size_m(rig.height_in),
         "width": convert_size_m(rig.width_in),
         "length": convert_size_m(rig.length_ft * INCHES_PER_FOOT),
-        // Valhalla stores short tons as if they were tonnes.
-        "weight": rig.weight_lb / POUNDS_PER_SHORT_TON,
-        "axle_load": Dimension::AxleLoad.measure(rig) / POUNDS_PER_SHORT_TON,
+        "weight": convert_weight_t(rig.weight_lb, profile),
+        "axle_load": convert_weight_t(Dimension::AxleLoad.measure(rig), profile),
         "axle_count": count_axles(rig),
         "exclude_unpaved": !profile.allows_unpaved,
         "use_tracks": 0,
@@ -194,4 +204,12 @@ fn build_truck_options(rig: &Rig, profile: Profile) -> Value {
 /// The audit enforces the last centimeter.
 fn convert_size_m(size_in: f64) -> f64 {
     ((size_in * METERS_PER_INCH * 100.0).round() - 1.0) / 100.0
+}
+
+/// Valhalla stores short tons as if they were tonnes.
+fn convert_weight_t(weight_lb: f64, profile: Profile) -> f64 {
+    if profile.rounds_weights_down {
+        return (weight_lb * KILOGRAMS_PER_POUND / 1000.0).floor();
+    }
+    weight_lb / POUNDS_PER_SHORT_TON
 }

@@ -12,6 +12,7 @@ use rstar::Envelope;
 use super::passes::{Pass, find_passes};
 use crate::geometry::{Coordinate, RouteLine, build_envelope};
 use crate::places::{Bounds, Place, PlaceId, PlaceIndex, StopCategory};
+use crate::routing::DetourStop;
 use crate::units::METERS_PER_MILE;
 
 const FUEL_RADIUS_MI: f64 = 1.0;
@@ -39,6 +40,13 @@ impl Candidate {
         CandidateKey {
             route_centimile: (self.pass.route_mile * CENTIMILES_PER_MILE).round() as i32,
             place_id: self.place.summary.id,
+        }
+    }
+
+    pub fn to_detour_stop(&self) -> DetourStop {
+        DetourStop {
+            position: self.place.coordinate(),
+            route_mile: self.pass.route_mile,
         }
     }
 

@@ -1,5 +1,5 @@
 use pullthru_server::geometry::{Coordinate, encode_polyline};
-use pullthru_server::routing::{DetourOutcome, PlannedDetour, plan_detour};
+use pullthru_server::routing::{DetourStop, PlannedDetour, plan_detour};
 use serde_json::json;
 
 use super::mock_router::{build_leg, list_router_requests, mock_route, respond_with_legs};
@@ -39,13 +39,12 @@ async fn plan_spur_detour() -> (TestApp, PlannedDetour) {
         .await;
 
     let index = app.state.restrictions.load_index().await.unwrap().unwrap();
-    match plan_detour(&app.state.router, &index, &stored, STOP, stop_mile)
-        .await
-        .unwrap()
-    {
-        DetourOutcome::Reachable(detour) => (app, detour),
-        outcome => panic!("expected a reachable stop: outcome={outcome:?}"),
-    }
+    let stop = DetourStop {
+        position: STOP,
+        route_mile: stop_mile,
+    };
+    let outcome = plan_detour(&app.state.router, &index, &stored, stop).await;
+    (app, outcome.unwrap().unwrap())
 }
 
 #[tokio::test]

@@ -6,7 +6,7 @@ use wiremock::ResponseTemplate;
 use super::support::{
     EASTBOUND, TestRoute, build_extract, build_point, list_stop_names, mount_router,
 };
-use crate::routing::mock_router::{list_router_requests, mock_route};
+use crate::routing::mock_router::{list_router_requests, mock_route, respond_with_error};
 use crate::support::{TestApp, receive_event, wait_until};
 
 const LOW_BRIDGE: [(&str, &str); 1] = [("maxheight", "10'6\"")];
@@ -66,6 +66,41 @@ async fn check_blocks_only_the_stop_behind_the_restriction() {
         stops[0]["blockReason"],
         "The only way in has a height limit of 10 ft 6 in on Mill Road."
     );
+}
+
+#[tokio::test]
+async fn neighboring_stops_that_fit_share_one_router_request() {
+    let app = TestApp::start().await;
+    build_extract(&[
+        ((1.0, 0.5), "amenity=fuel|name=Shell"),
+        ((2.0, -0.5), "amenity=fuel|name=Conoco"),
+    ])
+    .road(&[(1.0, 1.0), (2.0, 1.0)].map(build_point), &LOW_BRIDGE)
+    .import(&app)
+    .await;
+    let route = TestRoute::plan(&app, &EASTBOUND).await;
+    app.router.reset().await;
+    mount_router(&app).await;
+    app.start_workers();
+
+    route.wait_for_fuel_list(None).await;
+
+    assert_eq!(list_router_requests(&app).await.len(), 1);
+}
+
+#[tokio::test]
+async fn detour_without_a_legal_way_overrides_a_passed_check() {
+    let (app, route) = plan_route_near(&LOW_BRIDGE).await;
+    app.start_workers();
+    route.wait_for_fuel_list(None).await;
+    mock_route()
+        .respond_with(respond_with_error(442))
+        .mount(&app.router)
+        .await;
+
+    route.fetch_detours("node-2").await;
+
+    assert_eq!(route.fetch_stops("fuel").await["stops"][1]["fits"], false);
 }
 
 #[tokio::test]

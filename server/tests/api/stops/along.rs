@@ -140,6 +140,35 @@ async fn stop_is_blocked_only_for_a_rig_above_its_own_restriction() {
 }
 
 #[tokio::test]
+async fn camp_for_one_kind_of_rv_is_blocked_for_the_other() {
+    let app = start_app_with_places(&[
+        ((3.0, 1.0), "tourism=caravan_site|caravans=yes|motorhome=no"),
+        ((6.0, 1.0), "tourism=caravan_site|caravans=no|motorhome=yes"),
+    ])
+    .await;
+
+    for (rig, expected_reasons) in [
+        (
+            RigBuilder::new(),
+            [Some("This stop has a ban on motorhomes."), None],
+        ),
+        (
+            RigBuilder::new().towing(),
+            [None, Some("This stop has a ban on trailers.")],
+        ),
+    ] {
+        let route = TestRoute::plan_for_rig(&app, &EASTBOUND, rig.build()).await;
+
+        let stops = &route.fetch_stops("overnight").await["stops"];
+
+        assert_eq!(
+            [0, 1].map(|index| stops[index]["blockReason"].as_str()),
+            expected_reasons
+        );
+    }
+}
+
+#[tokio::test]
 async fn new_import_replaces_the_stops_of_a_stored_route() {
     let app = start_app_with_places(&[((5.0, 0.1), "amenity=fuel|name=Shell")]).await;
     let route = TestRoute::plan(&app, &EASTBOUND).await;

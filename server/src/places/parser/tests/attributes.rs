@@ -76,6 +76,7 @@ fn reads_a_maximum_length_in_every_spelling() {
         ("maxlength=12", Some(39.37)),
         ("maxlength=30", Some(30.0)),
         ("maxlength=40 ft|maxlength:motorhome=32 ft", Some(32.0)),
+        ("maxlength:trailer=22'", Some(22.0)),
         ("maxlength=unknown", None),
     ] {
         assert_eq!(
