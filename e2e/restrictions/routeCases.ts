@@ -10,6 +10,7 @@ import {
   drawOnlyRoad,
   drawRoad,
   EAST_END,
+  EAST_FORK,
   WEST_END,
   WESTBOUND,
 } from './layouts';
@@ -39,6 +40,11 @@ export const AVOIDED_CASES: RouteCase[] = [
   {
     title: 'an unmeasured clearance when tall',
     layout: drawBypassedRoad({ maxheight: 'below_default' }),
+    rig: HEAVY_COACH,
+  },
+  {
+    title: 'an unmeasured height bar when tall',
+    layout: drawBypassedRoad({}, { barrier: 'height_restrictor' }),
     rig: HEAVY_COACH,
   },
   { title: 'a narrow gate', layout: drawBypassedRoad({}, { barrier: 'gate', maxwidth: '8' }) },
@@ -104,6 +110,8 @@ export const PASSED_CASES: RouteCase[] = [
     layout: drawBypassedRoad({ maxheight: `12'2"`, maxlength: `36'`, maxwidth: `8'5"`, maxweight: '19000 lbs' }),
   },
   { title: 'a metric clearance equal to the rig', layout: drawBypassedRoad({ maxheight: '3.6' }), rig: METRIC_RIG },
+  { title: 'a sufficient weight with a decimal comma', layout: drawOnlyRoad({ maxweight: '9,5 t' }) },
+  { title: 'a sufficient weight in kilograms', layout: drawOnlyRoad({ maxweight: '8620 kg' }) },
   { title: 'a height for the other direction', layout: drawBypassedRoad({ 'maxheight:physical:backward': '3,3' }) },
   { title: 'a weight for buses', layout: drawBypassedRoad({ 'maxweight:bus': '3 st' }) },
   { title: 'a trailer ban when not towing', layout: drawBypassedRoad({ trailer: 'no' }) },
@@ -150,6 +158,28 @@ export const REFUSED_CASES: (RouteCase & { message: string; legIndex?: number })
     layout: drawOnlyRoad({ maxweight: '5 st' }),
     waypoints: [WEST_END, [-1000, 0], EAST_END],
     message: 'from stop 1 to the destination fits your rig. The way there has a weight limit of 10,000 lb',
+    legIndex: 1,
+  },
+  {
+    title: 'a weight in kilograms that is just too low',
+    layout: drawOnlyRoad({ maxweight: '8600 kg' }),
+    message: 'a weight limit of 18,960 lb on Mill Road',
+  },
+  {
+    title: 'a weight that only the router can read',
+    layout: drawOnlyRoad({ maxweight: '9 tons gross', maxaxleload: '10 st' }),
+    message: 'that your rig can drive',
+  },
+  {
+    title: 'a low node after a stop on a one-way road closed to trucks',
+    layout: combineLayouts(
+      drawOnlyRoad(),
+      drawNode(LOW, [0, 600]),
+      drawRoad({ name: 'Park Loop', hgv: 'no', oneway: 'yes' }, CENTER, [0, 600], [500, 600], EAST_FORK),
+    ),
+    rig: HEAVY_COACH,
+    waypoints: [WEST_END, [0, 400], EAST_END],
+    message: 'a height limit of 11 ft 8 in on Park Loop',
     legIndex: 1,
   },
   {

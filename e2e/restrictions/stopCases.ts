@@ -34,6 +34,16 @@ function drawSideRoad(wayTags: Tags = {}, nodeTags: Tags = {}, stationTags: Tags
   );
 }
 
+/** A station whose only road leaves the route a mile before it, along a way with `wayTags`. */
+function drawLongSideRoad(wayTags: Tags): Layout {
+  return combineLayouts(
+    drawOnlyRoad(),
+    drawRoad(wayTags, [-1500, 0], [-1500, 400]),
+    drawRoad({}, [-1500, 400], FORECOURT),
+    drawStation(),
+  );
+}
+
 /** Exit 12 leads to a frontage road through `FORECOURT`, and back onto the motorway. */
 const MOTORWAY_EXIT = combineLayouts(
   drawNode({ highway: 'motorway_junction', ref: '12' }, WEST_FORK),
@@ -84,6 +94,7 @@ export const REACHABLE_CASES: RouteCase[] = [
     layout: combineLayouts(drawSideRoad(), drawRoad(LOW, FORECOURT, [0, 600], [500, 600], EAST_FORK)),
   },
   { title: 'an access road closed to trucks', layout: drawSideRoad({ hgv: 'no' }), rig: HEAVY_COACH },
+  { title: 'a sufficient weight in kilograms', layout: drawSideRoad({ maxweight: '8620 kg' }) },
   { title: 'a track as its only road', layout: drawSideRoad({ highway: 'track' }) },
 ];
 
@@ -109,6 +120,16 @@ export const BLOCKED_CASES: (RouteCase & { block: Record<string, unknown> })[] =
     block: { cause: 'access_restriction', restriction: { kind: 'motorhome_ban' } },
   },
   { title: 'a closed access road', layout: drawSideRoad({ access: 'no' }), block: { cause: 'no_access' } },
+  {
+    title: 'a closure a mile away on its only road',
+    layout: drawLongSideRoad({ access: 'no' }),
+    block: { cause: 'no_access' },
+  },
+  {
+    title: 'a truck lane a mile away as its only road',
+    layout: drawLongSideRoad({ highway: 'service', motor_vehicle: 'no', hgv: 'designated' }),
+    block: { cause: 'access_restriction', restriction: { kind: 'motor_vehicle_ban' } },
+  },
   {
     title: 'an access road for trucks only',
     layout: drawSideRoad({ motor_vehicle: 'no', hgv: 'designated' }),
