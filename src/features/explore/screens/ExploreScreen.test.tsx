@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { getBoundsAround } from '../../../shared/geometry/bounds';
 import { createBillingStub } from '../../../store/entitlement/testing/billingStub';
-import { FLAGSTAFF, KINGMAN } from '../../../testing/builders';
+import { buildRig, FLAGSTAFF, KINGMAN } from '../../../testing/builders';
 import { buildHttpError } from '../../../testing/fakeApi';
 import {
   buildCamp,
@@ -107,6 +107,14 @@ test('a row opens Place Detail', async () => {
   await user.press(await screen.findByText('Free Camp'));
 
   expect(await screen.findByRole('button', { name: 'Save to a new trip' })).toBeOnTheScreen();
+});
+
+test('a search sends whether the rig is towing', async () => {
+  const { api } = await renderExplore({ rig: buildRig({ isTowing: true }) });
+
+  await expectListedCamps(NEARBY_CAMPS);
+
+  expect(api.getRequests(EXPLORE_ENDPOINT)[0].params.isTowing).toBe(true);
 });
 
 test('every page is loaded', async () => {

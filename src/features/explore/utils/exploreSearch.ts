@@ -23,7 +23,9 @@ export interface ExploreSearch {
 
 export const DEFAULT_SEARCH: ExploreSearch = { area: null, radiusMi: 50, isFreeOnly: false, isHookupsOnly: false };
 
-export interface ExploreParams extends Coordinate, Pick<Rig, 'heightIn' | 'lengthFt' | 'widthIn' | 'weightLb'> {
+type RigParams = Pick<Rig, 'heightIn' | 'lengthFt' | 'widthIn' | 'weightLb' | 'isTowing'>;
+
+export interface ExploreParams extends Coordinate, RigParams {
   radiusMi: number;
   free: boolean;
   hookups: boolean;
@@ -37,8 +39,9 @@ export function buildExploreParams(
     return null;
   }
   const { lat, lon } = area.center;
-  const { heightIn, lengthFt, widthIn, weightLb } = rig;
-  return { lat, lon, radiusMi, free: isFreeOnly, hookups: isHookupsOnly, heightIn, lengthFt, widthIn, weightLb };
+  const { heightIn, lengthFt, widthIn, weightLb, isTowing } = rig;
+  const rigParams = { heightIn, lengthFt, widthIn, weightLb, isTowing };
+  return { lat, lon, radiusMi, free: isFreeOnly, hookups: isHookupsOnly, ...rigParams };
 }
 
 export function isDifferentArea({ area, radiusMi }: ExploreSearch, mapCenter: Coordinate): boolean {
