@@ -68,13 +68,16 @@ impl FromRequestParts<AppState> for ClientAddress {
 
 #[cfg(test)]
 mod tests {
+    use axum::http::HeaderValue;
+
     use super::*;
 
     const PEER_ADDRESS: &str = "192.0.2.1";
 
     fn resolve_address(forwarded_for: &str, trusted_proxy_count: usize) -> String {
         let mut headers = HeaderMap::new();
-        headers.insert(FORWARDED_FOR_HEADER, forwarded_for.parse().unwrap());
+        let value = HeaderValue::from_bytes(forwarded_for.as_bytes()).unwrap();
+        headers.insert(FORWARDED_FOR_HEADER, value);
         ClientAddress::new(PEER_ADDRESS.parse().unwrap(), &headers, trusted_proxy_count).to_string()
     }
 
