@@ -1,10 +1,10 @@
 import { t } from '../../../i18n';
 import type { Maneuver, RouteLeg, UnitSystem } from '../../../shared/api/types';
+import { joinFacts } from '../../../shared/format/joinFacts';
 import { formatShortNumber } from '../../../shared/format/number';
 import { formatDistance, formatDuration, formatRouteMile, roundManeuverDistance } from '../../../shared/format/travel';
 import type { TripWarning } from '../../../shared/trip/routeWarnings';
 import { splitTripIntoDays } from '../../../shared/trip/tripDays';
-import { joinFacts } from '../../places/utils/joinFacts';
 import { MANEUVER_SYMBOLS, WAYPOINT_SYMBOLS } from './sheetSymbols';
 import { listStopDetails } from './stopDetails';
 import type { SheetInput, SheetRow } from './types';

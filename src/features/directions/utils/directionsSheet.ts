@@ -1,10 +1,10 @@
 import { t } from '../../../i18n';
 import { formatRigDimensions } from '../../../shared/format/dimensions';
+import { joinFacts } from '../../../shared/format/joinFacts';
 import { OSM_COPYRIGHT_URL } from '../../../shared/map/AppMap';
 import { splitTripIntoDays } from '../../../shared/trip/tripDays';
 import { isRouteStale } from '../../../shared/trip/tripStatus';
 import { getTripTitle } from '../../../shared/trip/tripTitle';
-import { joinFacts } from '../../places/utils/joinFacts';
 import { buildDayRows, describeDrive } from './dayRows';
 import { WARNING_SYMBOL } from './sheetSymbols';
 import type { DirectionsSheet, SheetInput, SheetRow } from './types';

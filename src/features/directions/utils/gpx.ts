@@ -1,9 +1,9 @@
 import { create } from 'xmlbuilder';
 import type { Coordinate, Route, Trip } from '../../../shared/api/types';
+import { joinFacts } from '../../../shared/format/joinFacts';
 import { getRouteLine } from '../../../shared/geometry/routeLine';
 import { OSM_COPYRIGHT_URL } from '../../../shared/map/AppMap';
 import { getTripTitle } from '../../../shared/trip/tripTitle';
-import { joinFacts } from '../../places/utils/joinFacts';
 import { listStopDetails } from './stopDetails';
 
 const COORDINATE_DECIMAL_COUNT = 6;

@@ -1,10 +1,10 @@
 import { t } from '../../../i18n';
 import type { Route, RouteLeg, Side, Waypoint } from '../../../shared/api/types';
+import { joinFacts } from '../../../shared/format/joinFacts';
 import { measureDistanceM, measureHeadingDeg, RADIANS_PER_DEGREE } from '../../../shared/geometry/distance';
 import { getRouteLine } from '../../../shared/geometry/routeLine';
 import { formatPhone } from '../../places/utils/contactLinks';
 import { formatExit } from '../../places/utils/detourSummary';
-import { joinFacts } from '../../places/utils/joinFacts';
 
 /** An exit that is farther before a stop belongs to the through route. */
 const MAX_EXIT_LEAD_MI = 8;

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Pill } from '../../../shared/components/Pill';
 import { formatDistance } from '../../../shared/format/travel';
+import { useIsLargeText } from '../../../shared/hooks/useFontScale';
 import { useMapToolbarBottom } from '../../../shared/map/MapToolbar';
 import { sizes, spacing } from '../../../shared/theme';
 import { useUnits } from '../../../store/rig/rigStore';
-import { useIsLargeText } from '../../places/hooks/useFontScale';
 import type { SearchControls } from '../hooks/useExploreSearch';
 
 interface FilterChipsProps {

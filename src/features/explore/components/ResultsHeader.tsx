@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
 import { IconButton } from '../../../shared/components/IconButton';
 import { formatNumber } from '../../../shared/format/number';
+import { useIsLargeText } from '../../../shared/hooks/useFontScale';
 import { spacing } from '../../../shared/theme';
-import { useIsLargeText } from '../../places/hooks/useFontScale';
 
 interface ResultsHeaderProps {
   placeCount: number;

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Waypoint } from '../../../shared/api/types';
 import { AppText } from '../../../shared/components/AppText';
+import { joinFacts } from '../../../shared/format/joinFacts';
 import { WaypointPin } from '../../../shared/map/WaypointPin';
 import { useUnits } from '../../../store/rig/rigStore';
-import { joinFacts } from '../../places/utils/joinFacts';
 import type { TravelEstimate } from '../machine/progress';
 import { formatTravelEstimate } from '../utils/describeGuidance';
 

@@ -7,10 +7,10 @@ import { Button } from '../../../shared/components/Button';
 import { Icon } from '../../../shared/components/Icon';
 import { ManeuverIcon } from '../../../shared/components/ManeuverIcon';
 import { formatDistance } from '../../../shared/format/travel';
+import { useIsLargeText } from '../../../shared/hooks/useFontScale';
 import { getTint, sizes, spacing, usePalette } from '../../../shared/theme';
 import { hideToast, type ToastContent } from '../../../shared/toast';
 import { useUnits } from '../../../store/rig/rigStore';
-import { useIsLargeText } from '../../places/hooks/useFontScale';
 import type { GuidanceNotice } from '../utils/describeNotice';
 
 /** The smallest distance that `formatDistance` does not round to zero. */

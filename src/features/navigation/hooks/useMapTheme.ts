@@ -1,8 +1,8 @@
 import { useColorScheme } from 'react-native';
 import type { Coordinate } from '../../../shared/api/types';
+import { useCurrentTime } from '../../../shared/hooks/useCurrentTime';
 import type { MapTheme } from '../../../shared/theme';
 import { usePreferencesStore } from '../../../store/preferences';
-import { useCurrentTime } from '../../places/hooks/useCurrentTime';
 import { selectMapTheme } from '../utils/mapTheme';
 
 export function useMapTheme(position: Coordinate | null): MapTheme {

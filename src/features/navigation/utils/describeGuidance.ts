@@ -1,11 +1,11 @@
 import { t } from '../../../i18n';
 import type { Maneuver, UnitSystem, Waypoint } from '../../../shared/api/types';
 import type { IconName } from '../../../shared/components/Icon';
+import { joinFacts } from '../../../shared/format/joinFacts';
 import { formatDistance, formatDuration } from '../../../shared/format/travel';
 import { measureDistanceM } from '../../../shared/geometry/distance';
 import type { FuelGap } from '../../../shared/trip/fuelGaps';
 import { listTripWarnings, type TripWarning } from '../../../shared/trip/routeWarnings';
-import { joinFacts } from '../../places/utils/joinFacts';
 import {
   findFollowingManeuver,
   findNextManeuver,

@@ -8,11 +8,11 @@ import { Banner } from '../../../shared/components/Banner';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { Shimmer } from '../../../shared/components/Shimmer';
+import { joinFacts } from '../../../shared/format/joinFacts';
+import { useCurrentTime } from '../../../shared/hooks/useCurrentTime';
 import { spacing } from '../../../shared/theme';
 import { useUnits } from '../../../store/rig/rigStore';
 import { isWeatherOutdated, useWeather } from '../../../store/stops/weather';
-import { useCurrentTime } from '../hooks/useCurrentTime';
-import { joinFacts } from '../utils/joinFacts';
 import { formatTemperature, formatWeatherAge, listUpcomingDays } from '../utils/weatherSummary';
 import { ForecastColumn } from './ForecastColumn';
 

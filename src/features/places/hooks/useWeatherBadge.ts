@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../../shared/api/connection';
+import { useCurrentTime } from '../../../shared/hooks/useCurrentTime';
 import { useUnits } from '../../../store/rig/rigStore';
 import { useWeather } from '../../../store/stops/weather';
 import type { PlaceBadge } from '../utils/placeBadges';
 import { buildWeatherBadge } from '../utils/weatherSummary';
-import { useCurrentTime } from './useCurrentTime';
 
 /** Null while the first snapshot loads. */
 export function useWeatherBadge(placeId: string): PlaceBadge | null {

@@ -2,8 +2,8 @@ import { differenceInDays, differenceInHours, differenceInMinutes, formatISO } f
 import { t } from '../../../i18n';
 import type { ForecastDay, UnitSystem, WeatherSnapshot } from '../../../shared/api/types';
 import type { IconName } from '../../../shared/components/Icon';
+import { joinFacts } from '../../../shared/format/joinFacts';
 import { isWeatherOutdated } from '../../../store/stops/weather';
-import { joinFacts } from './joinFacts';
 import type { PlaceBadge } from './placeBadges';
 
 /** Sustained wind at which a high-sided vehicle is hard to keep in its lane. */

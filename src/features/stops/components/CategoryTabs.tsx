@@ -5,7 +5,7 @@ import type { StopCategory } from '../../../shared/api/types';
 import { AppText } from '../../../shared/components/AppText';
 import { Icon, type IconName } from '../../../shared/components/Icon';
 import { formatNumber } from '../../../shared/format/number';
-import { useIsLargeText } from '../../places/hooks/useFontScale';
+import { useIsLargeText } from '../../../shared/hooks/useFontScale';
 import type { StopTab } from '../hooks/useStopTab';
 import { Segment, SegmentedControl } from './SegmentedControl';
 

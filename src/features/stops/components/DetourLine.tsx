@@ -3,10 +3,10 @@ import { t } from '../../../i18n';
 import type { Detour, StopCategory, UnitSystem } from '../../../shared/api/types';
 import { AppText } from '../../../shared/components/AppText';
 import { Icon } from '../../../shared/components/Icon';
+import { FACT_SEPARATOR } from '../../../shared/format/joinFacts';
+import { useFontScale, useIsLargeText } from '../../../shared/hooks/useFontScale';
 import { typography } from '../../../shared/theme';
-import { useFontScale, useIsLargeText } from '../../places/hooks/useFontScale';
 import { formatDetour, formatExit, isLongDetour, isMeasured } from '../../places/utils/detourSummary';
-import { FACT_SEPARATOR } from '../../places/utils/joinFacts';
 import { isCampsite } from '../../places/utils/placeType';
 import type { ListedStop } from '../utils/listedStops';
 

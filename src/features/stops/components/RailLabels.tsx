@@ -5,7 +5,7 @@ import type { UnitSystem } from '../../../shared/api/types';
 import { AppText } from '../../../shared/components/AppText';
 import { Icon } from '../../../shared/components/Icon';
 import { formatDistance } from '../../../shared/format/travel';
-import { useFontScale } from '../../places/hooks/useFontScale';
+import { useFontScale } from '../../../shared/hooks/useFontScale';
 import type { DayEnd } from '../utils/dayEnds';
 import { getRailOffset, type RailLayout } from '../utils/railLayout';
 import { MAX_HEADER_FONT_SCALE } from './CategoryTabs';

@@ -3,8 +3,8 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppPressable } from '../../../shared/components/AppPressable';
 import { AppText } from '../../../shared/components/AppText';
 import { Icon } from '../../../shared/components/Icon';
+import { useFontScale } from '../../../shared/hooks/useFontScale';
 import { colors, radii, spacing, typography } from '../../../shared/theme';
-import { useFontScale } from '../../places/hooks/useFontScale';
 
 /** The width of the longest label at normal text size. */
 const LABEL_WIDTH = 48;

@@ -9,11 +9,11 @@ import { AppText } from '../../../shared/components/AppText';
 import { Banner } from '../../../shared/components/Banner';
 import { Button } from '../../../shared/components/Button';
 import { ErrorCard } from '../../../shared/components/ErrorCard';
+import { joinFacts } from '../../../shared/format/joinFacts';
 import { formatDistance, formatInlineRouteMile } from '../../../shared/format/travel';
 import { colors, spacing } from '../../../shared/theme';
 import { isRouteStale } from '../../../shared/trip/tripStatus';
 import { planTrip } from '../../../store/trips/tripPlanning';
-import { joinFacts } from '../../places/utils/joinFacts';
 import type { PlannedTrip } from '../hooks/useRouteStops';
 import type { StopTab } from '../hooks/useStopTab';
 

@@ -4,11 +4,11 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { useIsOffline } from '../../../shared/api/connection';
 import type { StopCategory } from '../../../shared/api/types';
 import { OfflineStrip } from '../../../shared/components/OfflineStrip';
+import { useFontScale } from '../../../shared/hooks/useFontScale';
 import { MapSheet } from '../../../shared/map/MapSheet';
 import { useMapToolbarBottom } from '../../../shared/map/MapToolbar';
 import { sizes, spacing } from '../../../shared/theme';
 import { ConnectionHint } from '../../places/components/ConnectionHint';
-import { useFontScale } from '../../places/hooks/useFontScale';
 import type { PlannedTrip } from '../hooks/useRouteStops';
 import { useStopTab, type StopTab } from '../hooks/useStopTab';
 import { findDayEnds } from '../utils/dayEnds';

@@ -9,8 +9,8 @@ import { Badge } from '../../../shared/components/Badge';
 import { cardStyles } from '../../../shared/components/Card';
 import { Icon } from '../../../shared/components/Icon';
 import { formatRigDimensions } from '../../../shared/format/dimensions';
+import { joinFacts } from '../../../shared/format/joinFacts';
 import { colors, spacing } from '../../../shared/theme';
-import { joinFacts } from '../../places/utils/joinFacts';
 import { preventWrapping } from '../utils/preventWrapping';
 
 export function RigCard({ rig }: { rig: RigProfile }): ReactElement {

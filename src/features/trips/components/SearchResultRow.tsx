@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { GeocodeResult, PlaceKind, Waypoint } from '../../../shared/api/types';
 import type { IconName } from '../../../shared/components/Icon';
+import { joinFacts } from '../../../shared/format/joinFacts';
 import { formatDistance } from '../../../shared/format/travel';
 import { METERS_PER_MILE } from '../../../shared/format/units';
 import { measureDistanceM } from '../../../shared/geometry/distance';
@@ -10,7 +11,6 @@ import { getShortName } from '../../../shared/trip/tripTitle';
 import type { WaypointLocation } from '../../../shared/trip/waypoints';
 import { useUnits } from '../../../store/rig/rigStore';
 import { addRecentPlace } from '../../../store/trips/recentPlaces';
-import { joinFacts } from '../../places/utils/joinFacts';
 import { PLACE_TYPE_ICONS } from '../../places/utils/placeType';
 import { SearchRow } from './SearchRow';
 

@@ -6,13 +6,13 @@ import type { Route, Waypoint } from '../../../shared/api/types';
 import { AppPressable } from '../../../shared/components/AppPressable';
 import { Icon } from '../../../shared/components/Icon';
 import { IconButton } from '../../../shared/components/IconButton';
+import { joinFacts } from '../../../shared/format/joinFacts';
 import { formatRouteMile } from '../../../shared/format/travel';
 import { MapPin } from '../../../shared/map/MapPin';
 import { WaypointPin } from '../../../shared/map/WaypointPin';
 import { sizes } from '../../../shared/theme';
 import { canMoveWaypoint, countReachedWaypoints, isEndpoint } from '../../../shared/trip/waypoints';
 import { useUnits } from '../../../store/rig/rigStore';
-import { joinFacts } from '../../places/utils/joinFacts';
 import type { TripEditing } from '../hooks/useTripEditing';
 import { TIMELINE_MARKER_SIZE, TimelineRow } from './TimelineRow';
 

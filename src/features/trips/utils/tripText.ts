@@ -4,9 +4,9 @@ import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
 import { t } from '../../../i18n';
 import type { Trip, UnitSystem } from '../../../shared/api/types';
+import { joinFacts } from '../../../shared/format/joinFacts';
 import { formatDistance, formatDuration } from '../../../shared/format/travel';
 import { describeEndpoints } from '../../../shared/trip/tripTitle';
-import { joinFacts } from '../../places/utils/joinFacts';
 
 /** "294 mi · 5 h 40 min". */
 export function formatDrive(distanceMi: number, durationMin: number, units: UnitSystem): string {

@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { MAX_FONT_SCALE } from '../../../shared/theme';
+import { MAX_FONT_SCALE } from '../theme';
 
 const LARGE_TEXT_SCALE = 1.1;
 
