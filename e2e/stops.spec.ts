@@ -24,7 +24,10 @@ function recordRouteRequests(page: Page) {
 async function addSuggestions(page: Page) {
   const addButton = page.getByRole('button', { name: /^Add \d+ stops?$/ });
   await expect(addButton).toBeEnabled();
-  const suggestionCount = await page.getByRole('dialog').getByRole('checkbox').count();
+  // A modal gets its dialog role only when its opening animation ends, and `count` does not wait.
+  const suggestions = page.getByRole('dialog').getByRole('checkbox');
+  await expect(suggestions.first()).toBeVisible();
+  const suggestionCount = await suggestions.count();
   await addButton.click();
   await expect(addButton).toBeHidden();
   return suggestionCount;
