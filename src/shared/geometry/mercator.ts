@@ -2,7 +2,7 @@ import type { Coordinate } from '../api/types';
 import type { Bounds } from './bounds';
 import { RADIANS_PER_DEGREE } from './distance';
 
-const TILE_SIZE = 256;
+export const TILE_SIZE = 256;
 /** Keeps markers at the edge of fitted bounds on screen. */
 const FIT_MARGIN = 28;
 const MAX_FIT_ZOOM = 15;

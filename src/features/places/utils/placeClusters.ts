@@ -1,11 +1,11 @@
 import Supercluster from 'supercluster';
 import type { Coordinate } from '../../../shared/api/types';
 import { getBounds, getBoundsCenter, type Bounds } from '../../../shared/geometry/bounds';
+import { TILE_SIZE } from '../../../shared/geometry/mercator';
 import type { MapCamera, MapViewport } from '../../../shared/services/map';
 
 /** In points. */
 const CLUSTER_RADIUS = 38;
-const TILE_SIZE = 256;
 const MAX_CLUSTER_ZOOM = 17;
 /** The share of the viewport added on each side, so that a short pan shows pins at once. */
 const OVERSCAN_RATIO = 0.25;
