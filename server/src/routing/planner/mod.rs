@@ -24,7 +24,7 @@ use super::valhalla::{Path, Profile, RouterClient, RouterError};
 use crate::restrictions::{Hit, RestrictionIndex, RestrictionSummary, Severity};
 use crate::rigs::Rig;
 
-/// Covers all router requests of one plan. The app gives up after 10 s.
+/// Covers all router requests of one plan. The app's request timeout is 10 s.
 const PLAN_TIMEOUT: Duration = Duration::from_secs(8);
 
 #[derive(Clone, Copy, PartialEq)]
